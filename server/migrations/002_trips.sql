@@ -1,0 +1,74 @@
+-- Up Migration
+
+create table trips (
+  -- Points and events refer to this small key. The id is made on the phone.
+  key int generated always as identity primary key,
+  id uuid not null unique,
+  academy_id uuid not null references academies,
+  driver_id uuid not null references users,
+  route_id uuid references routes,
+  kind text not null check (kind in ('service', 'recording')),
+  state text not null check (state in ('active', 'ended', 'abandoned')),
+  -- The academy's day.
+  day date not null,
+  -- The route, stops and students as they were when the start arrived.
+  plan jsonb not null,
+  started_at timestamptz not null,
+  ended_at timestamptz,
+  ended_by text check (ended_by in ('driver', 'director', 'phone', 'server')),
+  seats_checked boolean,
+  permission_lost boolean not null default false
+);
+create unique index one_active_trip_per_driver on trips (driver_id) where state = 'active';
+create unique index one_active_trip_per_route on trips (route_id, day) where state = 'active';
+create index on trips (academy_id, day);
+
+-- What every upload rewrites, apart from the trip so that the row stays narrow.
+create table tracks (
+  trip_key int primary key references trips on delete cascade,
+  -- Every change to a trip raises this, and a write goes through only on the revision it read.
+  revision int not null default 0,
+  highest_seq int not null default 0,
+  -- On the server's clock: when the newest point, or else the start, arrived.
+  heard_at timestamptz not null,
+  -- On the server's clock: when the bus was at its last known position.
+  position_at timestamptz,
+  -- The stop detector's state.
+  track json not null
+) with (fillfactor = 50);
+
+create table points (
+  trip_key int not null,
+  seq int not null,
+  recorded_at timestamptz not null,
+  lat float8 not null,
+  lng float8 not null,
+  accuracy_m real not null,
+  speed_mps real,
+  heading_deg real,
+  primary key (trip_key, seq)
+);
+
+create table stop_events (
+  id bigint generated always as identity,
+  trip_key int not null references trips on delete cascade,
+  stop_id uuid not null,
+  type text not null check (type in ('approaching', 'arrived', 'departed')),
+  at timestamptz not null,
+  primary key (trip_key, id)
+);
+create unique index one_approach_per_stop on stop_events (trip_key, stop_id)
+  where type = 'approaching';
+
+create table boardings (
+  trip_key int not null references trips on delete cascade,
+  student_id uuid not null references students,
+  stop_id uuid not null,
+  status text not null
+    check (status in ('expected', 'boarded', 'alighted', 'absent', 'not_boarded')),
+  source text not null check (source in ('auto', 'driver')),
+  marked_by text check (marked_by in ('driver', 'director')),
+  at timestamptz,
+  primary key (trip_key, student_id)
+);
+create index on boardings (student_id, trip_key);

@@ -1,0 +1,45 @@
+import express from 'express';
+import helmet from 'helmet';
+
+import { answerFailures, notFound, parseInput } from './errors.js';
+import { guard } from '../auth/guard.js';
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const readJson = express.json({ limit: '256kb' });
+
+const answer = (services, route) => async (request, response) => {
+  const input = {
+    user: request.user,
+    params: request.params,
+    query: route.query && parseInput(route.query, request.query, 'query'),
+    body: route.body && parseInput(route.body, request.body ?? {}, 'body'),
+  };
+  const result = await route.handle(services, input, response);
+  if (!response.headersSent) response.json(result ?? {});
+};
+
+/**
+ * The Express app for a table of routes. A route is `{call, who, handle}`, and may add zod schemas
+ * (`query`, `body`), a body `reader` of its own, and `before(services)`, a middleware that runs
+ * once the body is read. What `handle(services, input, response)` returns is sent as JSON.
+ */
+export const createApp = (services, routes) => {
+  const app = express();
+  app.set('etag', false);
+  app.use(helmet());
+  app.param('id', (_request, _response, next, id) => next(UUID.test(id) ? null : notFound('id')));
+  for (const route of routes) {
+    const [method, path] = route.call.split(' ');
+    app[method.toLowerCase()](
+      path,
+      // Before the reader, so that a stranger's body is never parsed.
+      guard(services, route),
+      route.reader ?? readJson,
+      route.before?.(services) ?? [],
+      answer(services, route)
+    );
+  }
+  app.use((_request, _response, next) => next(notFound('address')));
+  app.use(answerFailures(services.log));
+  return app;
+};

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { createAccessTokens } from './auth/accessTokens.js';
+import { authJobs } from './auth/jobs.js';
+import { migrate } from './db/migrate.js';
+import { createApp } from './http/app.js';
+import { openRelay } from './live/relay.js';
+import { serveSockets } from './live/sockets.js';
+import { messageJobs } from './messages/jobs.js';
+import { startDelivery } from './notices/delivery.js';
+import { routes } from './routes.js';
+import { schedule } from './schedule.js';
+import { tripJobs } from './trips/jobs.js';
+import { createUploads } from './trips/uploads.js';
+
+/** The work that every process repeats. Each job is safe to run in several at once. */
+export const jobs = [...tripJobs, ...messageJobs, ...authJobs];
+
+/**
+ * Migrates the database, then serves HTTP and sockets and starts the workers. The entry hands in
+ * `{config, pool, clock, log}`, and `sms` and `mail` where it has them.
+ */
+export const startServer = async (handedIn) => {
+  const { config, pool, clock } = handedIn;
+  await migrate(pool);
+  const services = {
+    ...handedIn,
+    tokens: createAccessTokens(config.appSecret, clock),
+    relay: await openRelay(handedIn),
+  };
+  services.uploads = createUploads(services);
+
+  const http = createServer(createApp(services, routes));
+  await once(http.listen(config.port, config.host), 'listening');
+  const stopSockets = serveSockets(services, http);
+  const stopDelivery = startDelivery(services);
+  const stopJobs = schedule(services, jobs);
+
+  return {
+    port: http.address().port,
+    services,
+    /** Finishes the requests and deliveries under way. The pool stays the entry's to close. */
+    async close() {
+      await Promise.all([once(http.close(), 'close'), stopSockets(), stopJobs()]);
+      await stopDelivery();
+      await services.relay.close();
+    },
+  };
+};
