@@ -1,0 +1,91 @@
+// A trip's progress as pure functions. The server runs them to decide, and the app to display.
+//
+//   plan      { direction, pathPolyline, stops: [{id, lat, lng, radiusM}], students: [{id, stopId}] }
+//   progress  { track, boardings: {[studentId]: {status, source, markedBy, at}} }, plain JSON
+//
+// Each `apply` function returns the new progress, with the stop events and the boarding changes
+// that it caused. Times are epoch milliseconds.
+
+import { EXPECTED, automaticBoarding, refusalOf } from './boarding.js';
+import { endTrack, followPoint, readTrack, servedAt, startTrack } from './detector/track.js';
+
+export { canMark, canUndo, servedStatus } from './boarding.js';
+export { readTrack };
+
+/** Writes `[student, boarding]` pairs. With none, `boardings` stays the same object. */
+const record = (progress, events, entries) => {
+  if (entries.length === 0) return { progress, events, changes: [] };
+  const boardings = { ...progress.boardings };
+  const changes = entries.map(([{ id, stopId }, boarding]) => {
+    boardings[id] = boarding;
+    return { studentId: id, stopId, from: progress.boardings[id].status, ...boarding };
+  });
+  return { progress: { ...progress, boardings }, events, changes };
+};
+
+/** The students whom neither a person nor a served stop has accounted for. */
+export const unresolvedStudents = (plan, { boardings }) =>
+  plan.students.filter(({ id }) => boardings[id].status === 'expected');
+
+/** Runs one step of the detector, and boards the students expected at each stop that it served. */
+const detect = (step, plan, progress, input) => {
+  const waitingAt = (stopId) =>
+    unresolvedStudents(plan, progress).filter((student) => student.stopId === stopId);
+  const { track, events } = step(plan, progress.track, input, (id) => waitingAt(id).length > 0);
+  const entries = events
+    .filter(({ type }) => type === 'departed')
+    .flatMap(({ stopId, at }) =>
+      waitingAt(stopId).map((student) => [student, automaticBoarding(plan.direction, at)])
+    );
+  return record({ track, boardings: progress.boardings }, events, entries);
+};
+
+/** The progress of a trip that has just started. */
+export const startProgress = (plan) => ({
+  track: startTrack(plan),
+  boardings: Object.fromEntries(plan.students.map(({ id }) => [id, EXPECTED])),
+});
+
+/** Takes the trip's next point, `{lat, lng, accuracyM, speedMps, headingDeg, at}`. */
+export const applyPoint = (plan, progress, point) => detect(followPoint, plan, progress, point);
+
+/** Ends the trip, `{at, byDriver}`. Only the driver's own End Trip serves the stop at hand. */
+export const applyEnd = (plan, progress, end) => detect(endTrack, plan, progress, end);
+
+/**
+ * Takes a person's mark, `{studentId, status, at, by}`. The status `expected` undoes a mark, which
+ * hands the student back to the detector. A mark that is not allowed comes back with a `refusal`.
+ */
+export const applyMark = (plan, progress, mark) => {
+  const unchanged = record(progress, [], []);
+  const student = plan.students.find(({ id }) => id === mark.studentId);
+  if (!student) return { ...unchanged, refusal: 'unknown_student' };
+
+  const before = progress.boardings[student.id];
+  const refusal = refusalOf(plan.direction, before, mark);
+  if (refusal) return { ...unchanged, refusal };
+
+  const stopIndex = plan.stops.findIndex(({ id }) => id === student.stopId);
+  const after =
+    mark.status === 'expected'
+      ? automaticBoarding(plan.direction, servedAt(progress.track, stopIndex))
+      : { status: mark.status, source: 'driver', markedBy: mark.by, at: mark.at };
+  return after.status === before.status ? unchanged : record(progress, [], [[student, after]]);
+};
+
+/** The counts of a trip's summary. */
+export const summarise = (plan, { track, boardings }) => {
+  const count = (items, ...statuses) =>
+    items.filter(({ status }) => statuses.includes(status)).length;
+  const { stops } = readTrack(plan, track);
+  const students = Object.values(boardings);
+  return {
+    stopsDone: count(stops, 'arrived', 'departed'),
+    stopsSkipped: count(stops, 'skipped'),
+    boarded: count(students, 'boarded'),
+    alighted: count(students, 'alighted'),
+    absent: count(students, 'absent'),
+    notBoarded: count(students, 'not_boarded'),
+    unresolved: count(students, 'expected'),
+  };
+};
