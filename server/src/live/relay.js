@@ -53,6 +53,9 @@ export const openRelay = async ({ pool, log }) => {
       waiting.push([topic, event]);
       gathering ??= setTimeout(flush, GATHER_MS);
     },
+    /** Publishes with the commit of `client`'s transaction, so that no crash can come between. */
+    publishOnCommit: (client, topic, event) =>
+      client.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify([[topic, event]])]),
     subscribe(topic, handle) {
       events.on(topic, async (event) => {
         try {
