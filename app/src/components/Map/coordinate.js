@@ -1,0 +1,2 @@
+/** A place as react-native-maps spells it. */
+export const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
