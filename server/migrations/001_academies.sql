@@ -10,7 +10,7 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   academy_id uuid not null references academies,
   role text not null check (role in ('driver', 'director')),
-  phone text not null unique,
+  phone text not null,
   email text,
   display_name text not null,
   language text not null default 'ko' check (language in ('ko', 'en')),
@@ -18,9 +18,11 @@ create table users (
   -- Cleared by the first sign-in: only an unused PIN expires.
   pin_expires_at timestamptz,
   disclosure_agreed_at timestamptz,
-  deactivated_at timestamptz
+  deactivated_at timestamptz,
+  unique (academy_id, phone)
 );
-create index on users (academy_id);
+-- A driver who has left one academy can join another.
+create unique index one_account_per_phone on users (phone) where deactivated_at is null;
 
 -- Kept by number, not by account, so that an unknown number locks exactly like a known one.
 create table sign_in_failures (
@@ -34,6 +36,8 @@ create table sign_in_failures (
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
+  -- Counts refresh tokens. Those before the newest one that the phone has used are void.
+  generation int not null default 0,
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
@@ -69,13 +73,14 @@ create table stops (
 create table students (
   id uuid primary key default gen_random_uuid(),
   academy_id uuid not null references academies,
-  name text not null,
+  -- Code point order is 가나다 order, which some servers' locales get wrong.
+  name text collate "C" not null,
   -- The academy's day on which the student stays home.
   absent_on date,
   -- The row stays, since past trips name the student.
   removed_at timestamptz
 );
-create index on students (academy_id, name);
+create index on students (academy_id, name, id);
 
 create table rides (
   student_id uuid not null references students,
@@ -98,6 +103,7 @@ create table guardians (
   check (phone is not null or email is not null),
   unique (academy_id, phone)
 );
+create unique index on guardians (academy_id, email) where phone is null;
 
 create table guardianships (
   student_id uuid not null references students,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createAccessTokens } from './auth/accessTokens.js';
+import { createTokens } from './auth/tokens.js';
 import { authJobs } from './auth/jobs.js';
 import { migrate } from './db/migrate.js';
 import { createApp } from './http/app.js';
@@ -26,7 +26,7 @@ export const startServer = async (handedIn) => {
   await migrate(pool);
   const services = {
     ...handedIn,
-    tokens: createAccessTokens(config.appSecret, clock),
+    tokens: createTokens(config.appSecret, clock),
     relay: await openRelay(handedIn),
   };
   services.uploads = createUploads(services);

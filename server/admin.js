@@ -1,0 +1,63 @@
+import { email, name } from '@majung/rules/academyInputs';
+import { phoneNumber } from '@majung/rules/inputs';
+import { InvalidArgumentError, program } from 'commander';
+
+import { createAcademy } from './src/academy/createAcademy.js';
+import { readAdminConfig } from './src/config.js';
+import { migrate } from './src/db/migrate.js';
+import { createPool } from './src/db/pool.js';
+import { openRelay } from './src/live/relay.js';
+import { createLog } from './src/log.js';
+
+const parsedBy = (schema) => (text) => {
+  const { data, error } = schema.safeParse(text);
+  if (error) throw new InvalidArgumentError(`It ${error.issues[0].message}.`);
+  return data;
+};
+
+const timezone = (timeZone) => {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    throw new InvalidArgumentError('It must be a time zone like Asia/Seoul.');
+  }
+};
+
+/** An action that gets the services before its arguments, on a database that is up to date. */
+const withServices =
+  (action) =>
+  async (...given) => {
+    const config = readAdminConfig(process.env);
+    const log = createLog('warn', process.stderr);
+    const pool = createPool(config.databaseUrl, log);
+    await migrate(pool);
+    const relay = await openRelay({ pool, log });
+    await action({ config, pool, log, relay, clock: { now: Date.now } }, ...given);
+    // A running server sends whatever the action queued.
+    relay.publish('outbox', {});
+    await relay.close();
+    await pool.end();
+  };
+
+program
+  .name('npm run admin --')
+  .description('Looks after a Majung database. Needs the settings DATABASE_URL and APP_SECRET.');
+
+program
+  .command('create-academy')
+  .description("add an academy and its director, and print the director's first PIN")
+  .requiredOption('--name <name>', 'the name that parents see in texts', parsedBy(name))
+  .requiredOption('--timezone <zone>', 'its time zone, like Asia/Seoul', timezone)
+  .requiredOption('--director-name <name>', "the director's name", parsedBy(name))
+  .requiredOption('--director-phone <number>', 'the number to sign in with', parsedBy(phoneNumber))
+  .option('--director-email <address>', 'for PINs and alerts by mail', parsedBy(email))
+  .option('--json', 'print {academyId, pin}')
+  .action(
+    withServices(async (services, options) => {
+      const made = await createAcademy(services, options);
+      const words = `Academy: ${made.academyId}\nPIN: ${made.pin} (sign in within 72 hours)`;
+      console.log(options.json ? JSON.stringify(made) : words);
+    })
+  );
+
+await program.parseAsync().catch((error) => program.error(error.message));
