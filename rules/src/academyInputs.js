@@ -18,7 +18,12 @@ export const name = userText(NAME_MAX_LENGTH).overwrite((text) =>
 );
 
 /** A mail address, in lower case so that siblings find the same guardian. */
-export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('must be a mail address'));
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('must be a mail address'));
 
 /** A driver, new or corrected. */
 export const driverInput = z.object({ displayName: name, phone: phoneNumber });

@@ -29,7 +29,8 @@ const SETTINGS = {
 const read = (env, name) => {
   const [schema, meaning] = SETTINGS[name];
   const { data, error } = schema.safeParse(env[name] || undefined);
-  if (error) throw new Error(`${name} is ${env[name] ? 'wrong' : 'not set'}: it must be ${meaning}.`);
+  if (error)
+    throw new Error(`${name} is ${env[name] ? 'wrong' : 'not set'}: it must be ${meaning}.`);
   return data;
 };
 

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createTokens } from './auth/tokens.js';
 import { authJobs } from './auth/jobs.js';
+import { createTokens } from './auth/tokens.js';
 import { migrate } from './db/migrate.js';
 import { createApp } from './http/app.js';
 import { openRelay } from './live/relay.js';

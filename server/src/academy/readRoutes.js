@@ -27,7 +27,13 @@ const readRoutes = async (services, user, { id, todayOnly } = {}) => {
   const today = await academyToday(services, user.academyId);
   const driverId = user.role === 'driver' ? user.id : null;
   const weekday = todayOnly ? weekdayOf(today) : null;
-  const { rows } = await services.pool.query(ROUTES, [user.academyId, today, driverId, id, weekday]);
+  const { rows } = await services.pool.query(ROUTES, [
+    user.academyId,
+    today,
+    driverId,
+    id,
+    weekday,
+  ]);
   return rows.map((route) => ({ ...route, stopIds: route.stops.map((stop) => stop.id) }));
 };
 

@@ -28,7 +28,12 @@ const studentSearch = pageQuery(uuid).extend({ search: z.literal('').or(name).op
 export const academyRoutes = [
   { call: 'GET /drivers', who: 'director', handle: listDrivers },
   { call: 'POST /drivers', who: 'director', body: driverInput, handle: addDriver },
-  { call: 'PATCH /drivers/:id', who: 'director', body: driverInput.partial(), handle: changeDriver },
+  {
+    call: 'PATCH /drivers/:id',
+    who: 'director',
+    body: driverInput.partial(),
+    handle: changeDriver,
+  },
   { call: 'POST /drivers/:id/pin', who: 'director', handle: reissueDriverPin },
   { call: 'POST /drivers/:id/unlock', who: 'director', handle: unlockDriver },
   { call: 'POST /drivers/:id/deactivate', who: 'director', handle: deactivateDriver },
@@ -44,6 +49,11 @@ export const academyRoutes = [
   { call: 'GET /students', who: 'director', query: studentSearch, handle: listStudents },
   { call: 'GET /students/:id', who: 'director', handle: showStudent },
   { call: 'POST /students', who: 'director', body: studentInput, handle: addStudent },
-  { call: 'PATCH /students/:id', who: 'director', body: studentInput.partial(), handle: changeStudent },
+  {
+    call: 'PATCH /students/:id',
+    who: 'director',
+    body: studentInput.partial(),
+    handle: changeStudent,
+  },
   { call: 'DELETE /students/:id', who: 'director', handle: removeStudent },
 ];

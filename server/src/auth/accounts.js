@@ -22,7 +22,15 @@ export const addAccount = async (client, { academyId, role, phone, email, displa
     .query(
       `insert into users (academy_id, role, phone, email, display_name, pin_hash, pin_expires_at)
        values ($1, $2, $3, $4, $5, $6, $7) returning *`,
-      [academyId, role, phone, email, displayName, issue.hash, new Date(issue.now + UNUSED_PIN_LIFE_MS)]
+      [
+        academyId,
+        role,
+        phone,
+        email,
+        displayName,
+        issue.hash,
+        new Date(issue.now + UNUSED_PIN_LIFE_MS),
+      ]
     )
     .catch(refuseTakenPhone);
   return handOver(client, rows[0], issue);

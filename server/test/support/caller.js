@@ -23,8 +23,8 @@ export const createCaller = (url, currentToken) => {
   };
   return {
     get token() {
- return currentToken?.();
-},
+      return currentToken?.();
+    },
     try: attempt,
     get: insist('GET'),
     post: insist('POST'),

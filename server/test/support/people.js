@@ -52,7 +52,14 @@ export const createPeople = (url, services) => {
   };
 
   /** A route with `riders[i]` students at stop i, one by default. */
-  const newRoute = async ({ director, driver, stops, riders = [], direction = 'pickup', ...details } = {}) => {
+  const newRoute = async ({
+    director,
+    driver,
+    stops,
+    riders = [],
+    direction = 'pickup',
+    ...details
+  } = {}) => {
     director ??= await newDirector();
     driver ??= await newDriver(director);
     stops ??= [place(1000), place(2000), place(3000)];

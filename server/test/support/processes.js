@@ -20,7 +20,10 @@ export const runScript = (args, env) =>
   });
 
 /** Starts the production server as a process of its own, and waits until it listens. */
-export const spawnServer = async (env, [command, ...args] = [process.execPath, 'server/index.js']) => {
+export const spawnServer = async (
+  env,
+  [command, ...args] = [process.execPath, 'server/index.js']
+) => {
   const child = spawn(command, args, {
     cwd,
     env: { ...inherited, PORT: '0', ...env },
