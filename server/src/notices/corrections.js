@@ -61,8 +61,13 @@ export const reviseNotices = async (client, { tripKey, change, ...context }) => 
  * A notice was corrected while in flight, and then refused. Its correction may have nothing left to
  * correct: it is cancelled then, or becomes the plain notice that the mark would have caused.
  */
-export const reviseAfterRefusal = async (client, { tripKey, studentId, guardianId }) => {
-  const notices = await lockHistory(client, [tripKey, studentId, [guardianId]]);
+export const reviseAfterRefusal = async (client, key) => {
+  const { rows } = await client.query({
+    text: 'select trip_key, student_id, array[guardian_id] from notices where key = $1',
+    values: [key],
+    rowMode: 'array',
+  });
+  const notices = await lockHistory(client, rows[0]);
   const history = notices.filter((notice) => !isApproach(notice));
   const newest = history.findLast(({ state }) => state === 'pending');
   if (!newest) return;

@@ -96,7 +96,8 @@ export const noticeCtes = (source) => `
       select key from notices
       where trip_key = any(array(select trip_key from left_stops))
         and (trip_key, stop_id) in (table left_stops)
-        and kind = 'approaching' and state = 'pending'
+        -- With a plain "=", the planner would read every trip's pending notices.
+        and kind = 'approaching' and state is not distinct from 'pending'
       order by key for update
     ))
   )`;
