@@ -3,9 +3,11 @@ import { phoneNumber } from '@majung/rules/inputs';
 import { InvalidArgumentError, program } from 'commander';
 
 import { createAcademy } from './src/academy/createAcademy.js';
+import { listAcademies, resetDirectorPin } from './src/academy/directors.js';
+import { UNUSED_PIN_HOURS } from './src/auth/accounts.js';
 import { readAdminConfig } from './src/config.js';
 import { migrate } from './src/db/migrate.js';
-import { createPool } from './src/db/pool.js';
+import { checkDatabase, createPool } from './src/db/pool.js';
 import { openRelay } from './src/live/relay.js';
 import { createLog } from './src/log.js';
 
@@ -30,14 +32,16 @@ const withServices =
     const config = readAdminConfig(process.env);
     const log = createLog('warn', process.stderr);
     const pool = createPool(config.databaseUrl, log);
+    await checkDatabase(pool);
     await migrate(pool);
     const relay = await openRelay({ pool, log });
     await action({ config, pool, log, relay, clock: { now: Date.now } }, ...given);
-    // A running server sends whatever the action queued.
-    relay.publish('outbox', {});
     await relay.close();
     await pool.end();
   };
+
+const pinLine = (pin) => `PIN: ${pin} (sign in within ${UNUSED_PIN_HOURS} hours)`;
+const print = ({ json }, result, words) => console.log(json ? JSON.stringify(result) : words);
 
 program
   .name('npm run admin --')
@@ -55,8 +59,31 @@ program
   .action(
     withServices(async (services, options) => {
       const made = await createAcademy(services, options);
-      const words = `Academy: ${made.academyId}\nPIN: ${made.pin} (sign in within 72 hours)`;
-      console.log(options.json ? JSON.stringify(made) : words);
+      print(options, made, `Academy: ${made.academyId}\n${pinLine(made.pin)}`);
+    })
+  );
+
+program
+  .command('list-academies')
+  .description("print each academy's id, name, time zone and director")
+  .option('--json', 'print an array')
+  .action(
+    withServices(async (services, options) => {
+      const academies = await listAcademies(services);
+      const lines = academies.map((academy) => Object.values(academy).join('\t'));
+      print(options, academies, lines.join('\n') || 'There is no academy yet.');
+    })
+  );
+
+program
+  .command('reset-pin')
+  .description('give a director a new PIN, lift their lock and sign their phones out')
+  .requiredOption('--phone <number>', "the director's number", parsedBy(phoneNumber))
+  .option('--json', 'print {pin}')
+  .action(
+    withServices(async (services, options) => {
+      const { pin } = await resetDirectorPin(services, options.phone);
+      print(options, { pin }, pinLine(pin));
     })
   );
 

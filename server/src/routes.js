@@ -1,6 +1,7 @@
 import { academyRoutes } from './academy/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { Refusal } from './http/errors.js';
 import { messageRoutes } from './messages/routes.js';
 import { noticeRoutes } from './notices/routes.js';
 import { overviewRoutes } from './overview/routes.js';
@@ -9,7 +10,9 @@ import { recordingRoutes } from './recordings/routes.js';
 import { tripRoutes } from './trips/routes.js';
 
 const checkHealth = async ({ pool }) => {
-  await pool.query('select');
+  await pool.query('select').catch(() => {
+    throw new Refusal(503, 'no_database', 'The database is not answering.');
+  });
   return { ok: true };
 };
 

@@ -5,6 +5,7 @@ import { authJobs } from './auth/jobs.js';
 import { createTokens } from './auth/tokens.js';
 import { migrate } from './db/migrate.js';
 import { createApp } from './http/app.js';
+import { stopHttp } from './http/stop.js';
 import { openRelay } from './live/relay.js';
 import { serveSockets } from './live/sockets.js';
 import { messageJobs } from './messages/jobs.js';
@@ -13,6 +14,9 @@ import { routes } from './routes.js';
 import { schedule } from './schedule.js';
 import { tripJobs } from './trips/jobs.js';
 import { createUploads } from './trips/uploads.js';
+
+// Longer than proxies keep an idle connection, so that they never reuse one as it closes.
+const KEEP_ALIVE_MS = 130_000;
 
 /** The work that every process repeats. Each job is safe to run in several at once. */
 export const jobs = [...tripJobs, ...messageJobs, ...authJobs];
@@ -31,7 +35,7 @@ export const startServer = async (handedIn) => {
   };
   services.uploads = createUploads(services);
 
-  const http = createServer(createApp(services, routes));
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, routes));
   await once(http.listen(config.port, config.host), 'listening');
   const stopSockets = serveSockets(services, http);
   const stopDelivery = startDelivery(services);
@@ -42,7 +46,7 @@ export const startServer = async (handedIn) => {
     services,
     /** Finishes the requests and deliveries under way. The pool stays the entry's to close. */
     async close() {
-      await Promise.all([once(http.close(), 'close'), stopSockets(), stopJobs()]);
+      await Promise.all([stopHttp(http), stopSockets(), stopJobs()]);
       await stopDelivery();
       await services.relay.close();
     },

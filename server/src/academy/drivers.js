@@ -1,6 +1,5 @@
 import { addAccount, refuseTakenPhone, replacePin } from '../auth/accounts.js';
 import { liftLock } from '../auth/lock.js';
-import { drawPin } from '../auth/pins.js';
 import { endSessions } from '../auth/sessions.js';
 import { transaction } from '../db/transaction.js';
 import { notFound } from '../http/errors.js';
@@ -35,14 +34,15 @@ export const listDrivers = async ({ pool, clock }, { user }) => {
   return rows;
 };
 
-/** Adds a driver. The answer is the only place where the director sees the PIN. */
-export const addDriver = async (services, { user, body }) => {
-  const issue = await drawPin(services);
-  const driver = { ...body, academyId: user.academyId, role: 'driver' };
-  const added = await transaction(services.pool, (client) => addAccount(client, driver, issue));
-  services.relay.publish('outbox', {});
-  return added;
-};
+// The director sees a PIN only here, and must pass it on where no gateway will.
+const shownOnce = ({ sms }, issued) => ({ ...issued, texted: Boolean(sms) });
+
+/** Adds a driver with a first PIN. */
+export const addDriver = async (services, { user, body }) =>
+  shownOnce(
+    services,
+    await addAccount(services, { ...body, role: 'driver' }, () => user.academyId)
+  );
 
 /** Corrects a driver's name or number. */
 export const changeDriver = async ({ pool }, { user, params, body }) => {
@@ -58,13 +58,8 @@ export const changeDriver = async ({ pool }, { user, params, body }) => {
 
 /** Issues a new PIN, which also takes a deactivated driver back. */
 export const reissueDriverPin = async (services, { user, params }) => {
-  const { pool, relay } = services;
-  const { id } = await findDriver(pool, user.academyId, params.id);
-  const issue = await drawPin(services);
-  const replaced = await transaction(pool, (client) => replacePin(client, id, issue));
-  relay.publish('revoked', { userId: id });
-  relay.publish('outbox', {});
-  return replaced;
+  const { id } = await findDriver(services.pool, user.academyId, params.id);
+  return shownOnce(services, await replacePin(services, id));
 };
 
 /** Lets a locked driver try again at once. */

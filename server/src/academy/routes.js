@@ -19,6 +19,7 @@ import {
 } from './drivers.js';
 import { addRoute, changeRoute, changeStop, deleteRoute } from './editRoutes.js';
 import { addStudent, changeStudent, removeStudent } from './editStudents.js';
+import { reissueGuardianLink } from './guardianLinks.js';
 import { listRoutes, listTodaysRoutes, showRoute } from './readRoutes.js';
 import { listStudents, showStudent } from './readStudents.js';
 import { pageQuery } from '../http/paging.js';
@@ -56,4 +57,5 @@ export const academyRoutes = [
     handle: changeStudent,
   },
   { call: 'DELETE /students/:id', who: 'director', handle: removeStudent },
+  { call: 'POST /guardians/:id/link', who: 'director', handle: reissueGuardianLink },
 ];

@@ -15,10 +15,10 @@ export const hashPin = async (secret, pin) => {
   return Buffer.concat([salt, await digest(secret, pin, salt)]).toString('base64');
 };
 
-/** A random PIN, its hash and the time. Hashing is slow, so call it before a transaction. */
-export const drawPin = async ({ config, clock }) => {
+/** A random PIN and the hash to store for it. */
+export const drawPin = async (secret) => {
   const pin = String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0');
-  return { pin, hash: await hashPin(config.appSecret, pin), now: clock.now() };
+  return { pin, hash: await hashPin(secret, pin) };
 };
 
 /** Whether `pin` made `hash`. With no hash it takes just as long to say no. */

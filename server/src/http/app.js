@@ -7,6 +7,20 @@ import { guard } from '../auth/guard.js';
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const readJson = express.json({ limit: '256kb' });
 
+const browserHeaders = helmet();
+
+// A browser cannot open what needs a token, and a bus uploads every 10 s on its driver's data plan.
+// So these answers go without the rest of helmet's headers.
+const plainHeaders = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
+  next();
+};
+
+const readId = (request, _response, next, id) => {
+  request.params.id = id.toLowerCase();
+  next(UUID.test(id) ? null : notFound('id'));
+};
+
 const answer = (services, route) => async (request, response) => {
   const input = {
     user: request.user,
@@ -26,12 +40,15 @@ const answer = (services, route) => async (request, response) => {
 export const createApp = (services, routes) => {
   const app = express();
   app.set('etag', false);
-  app.use(helmet());
-  app.param('id', (_request, _response, next, id) => next(UUID.test(id) ? null : notFound('id')));
+  app.disable('x-powered-by');
+  app.set('trust proxy', ['loopback', 'linklocal', 'uniquelocal']);
+  app.param('id', readId);
   for (const route of routes) {
     const [method, path] = route.call.split(' ');
     app[method.toLowerCase()](
       path,
+      plainHeaders,
+      route.who === 'anyone' ? browserHeaders : [],
       // Before the reader, so that a stranger's body is never parsed.
       guard(services, route),
       route.reader ?? readJson,

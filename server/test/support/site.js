@@ -58,7 +58,8 @@ export const openSite = async ({ config: overrides, ...handedIn } = {}) => {
   const { services } = server;
   const url = `http://127.0.0.1:${server.port}`;
   // The port is known only now.
-  env.PUBLIC_URL = config.publicUrl = overrides?.publicUrl ?? url;
+  config.publicUrl = overrides?.publicUrl ?? url;
+  env.PUBLIC_URL = config.publicUrl;
 
   return {
     ...createPeople(url, services),
