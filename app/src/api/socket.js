@@ -75,7 +75,7 @@ export const createSocket = ({ apiUrl, clock, network }, session) => {
       if (line === mine) mine.send(JSON.stringify({ type: 'auth', token }));
     };
     mine.onmessage = ({ data }) => line === mine && receive(readFrame(data));
-    mine.onclose = mine.onerror = (event) => line === mine && retry(event.code);
+    mine.onclose = ({ code }) => line === mine && retry(code);
   };
 
   return {

@@ -43,9 +43,9 @@ export const createOutbox = ({ clock, storage, newId }, socket) => {
     onDisk(() => storage.removeItem(key));
   };
 
-  const fail = (clientId, refusal) => {
+  const fail = (clientId) => {
     stopTrying(clientId);
-    if (find(clientId)) put({ ...find(clientId), state: 'failed', refusal });
+    if (find(clientId)) put({ ...find(clientId), state: 'failed' });
   };
 
   const transmit = ({ threadId, text, clientId }) =>
@@ -86,8 +86,8 @@ export const createOutbox = ({ clock, storage, newId }, socket) => {
     for (const item of store.get().unsent) if (item.state === 'queued') transmit(item);
     onDisk(load);
   });
-  socket.onFrame('message.state', ({ clientId, state, code }) =>
-    state === 'sent' ? remove(clientId) : fail(clientId, code)
+  socket.onFrame('message.state', ({ clientId, state }) =>
+    state === 'sent' ? remove(clientId) : fail(clientId)
   );
 
   return {

@@ -1,57 +1,87 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const CHANNEL = 'majung';
 const GATHER_MS = 50;
 const RECONNECT_MS = 1000;
+const PROBE_MS = 15_000;
 // NOTIFY takes under 8,000 bytes, and an event is a few ids.
 const EVENTS_PER_NOTIFY = 25;
 
 /**
- * Carries small events to every server process, this one included, through LISTEN/NOTIFY. Publish
- * after the commit. An event is only a hint to read the database: whatever may have been missed
- * while the connection was down is announced as `reconnected`.
+ * Carries small events to every server process, this one included, through LISTEN/NOTIFY. An event
+ * is only a hint to read the database: whatever may have been missed while the connection was down
+ * is announced as `reconnected`.
  */
 export const openRelay = async ({ pool, log }) => {
   const events = new EventEmitter();
+  const closing = new AbortController();
   let waiting = [];
-  let listener, gathering, retrying;
-  let closed = false;
+  let flushed = Promise.resolve();
 
   const flush = async () => {
+    await sleep(GATHER_MS);
     const payloads = [];
     for (let i = 0; i < waiting.length; i += EVENTS_PER_NOTIFY) {
       payloads.push(JSON.stringify(waiting.slice(i, i + EVENTS_PER_NOTIFY)));
     }
-    [waiting, gathering] = [[], undefined];
+    waiting = [];
     await pool
       .query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads])
       .catch((err) => log.warn({ err }, 'live events were not relayed'));
   };
 
-  const reconnect = () => {
-    listener?.release(true);
-    listener = undefined;
-    if (closed || retrying) return;
-    retrying = setTimeout(() => {
-      retrying = undefined;
-      listen().then(() => events.emit('reconnected'), reconnect);
-    }, RECONNECT_MS);
+  const hear = ({ payload }) => {
+    try {
+      for (const [topic, event] of JSON.parse(payload)) events.emit(topic, event);
+    } catch (err) {
+      log.warn({ err }, 'a notification was not a list of events');
+    }
   };
 
   const listen = async () => {
-    listener = await pool.connect();
-    if (closed) return reconnect();
-    listener.once('error', reconnect).on('notification', ({ payload }) => {
-      for (const [topic, event] of JSON.parse(payload)) events.emit(topic, event);
-    });
-    return listener.query(`listen ${CHANNEL}`);
+    const client = await pool.connect();
+    try {
+      await client.on('notification', hear).query(`listen ${CHANNEL}`);
+      return client;
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
   };
 
-  await listen();
+  // A connection that only listens would never learn that the network had dropped it.
+  const holdUntilLost = async (client) => {
+    const lost = new AbortController();
+    const letGo = () => lost.abort();
+    client.once('error', letGo);
+    closing.signal.addEventListener('abort', letGo, { signal: lost.signal });
+    try {
+      while (!closing.signal.aborted) {
+        await sleep(PROBE_MS, null, { signal: lost.signal });
+        await client.query({ text: 'select', query_timeout: PROBE_MS });
+      }
+    } catch {
+      letGo();
+    }
+    client.release(true);
+  };
+
+  const keepListening = async (first) => {
+    await holdUntilLost(first);
+    while (await sleep(RECONNECT_MS, true, { signal: closing.signal }).catch(() => false)) {
+      const client = await listen().catch(() => null);
+      if (!client) continue;
+      events.emit('reconnected');
+      await holdUntilLost(client);
+    }
+  };
+
+  const listening = keepListening(await listen());
   return {
+    /** Call it after the commit. The events of the next 50 ms leave in one statement, in order. */
     publish(topic, event) {
-      waiting.push([topic, event]);
-      gathering ??= setTimeout(flush, GATHER_MS);
+      if (waiting.push([topic, event]) === 1) flushed = flushed.then(flush);
     },
     /** Publishes with the commit of `client`'s transaction, so that no crash can come between. */
     publishOnCommit: (client, topic, event) =>
@@ -66,11 +96,8 @@ export const openRelay = async ({ pool, log }) => {
       });
     },
     async close() {
-      closed = true;
-      clearTimeout(retrying);
-      clearTimeout(gathering);
-      reconnect();
-      if (waiting.length) await flush();
+      closing.abort();
+      await Promise.all([listening, flushed]);
     },
   };
 };

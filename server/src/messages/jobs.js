@@ -1,1 +1,3 @@
-export const messageJobs = [];
+import { sendUnshown } from './fallback.js';
+
+export const messageJobs = [{ name: 'send what was not shown', everyMs: 2000, run: sendUnshown }];

@@ -34,3 +34,7 @@ export const storeMessage = async ({ clock, relay }, client, draft) => {
   );
   return { message: first.rows[0], isNew: false };
 };
+
+/** One message, for a caller that has already decided who may see it. */
+export const readMessage = async (pool, id) =>
+  (await pool.query(`select ${MESSAGE} from messages m where id = $1`, [id])).rows[0];
