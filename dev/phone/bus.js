@@ -6,6 +6,7 @@ const TOWN_SPEED_MPS = 8;
 export const createBus = (start) => {
   let place = { lat: start.lat, lng: start.lng };
   let legs = [];
+  let braking = false;
 
   /** Spends up to `ms` on the first leg, and returns what is left of it. */
   const follow = (ms) => {
@@ -25,12 +26,17 @@ export const createBus = (start) => {
   return {
     place: () => place,
     isDriving: () => legs.length > 0,
+    isBraking: () => braking,
     motion: () =>
-      legs[0]?.to
+      legs[0]?.to && !braking
         ? { speedMps: legs[0].speedMps, headingDeg: bearingDeg(place, legs[0].to) }
         : { speedMps: 0, headingDeg: null },
     drive(more) {
       legs.push(...more.map((leg) => ({ ...leg, speedMps: leg.speedMps ?? TOWN_SPEED_MPS })));
+    },
+    /** While on, the bus stands and keeps its remaining legs. */
+    brake(on) {
+      braking = on;
     },
     park() {
       legs = [];
@@ -40,7 +46,7 @@ export const createBus = (start) => {
       place = { lat, lng };
     },
     roll(ms) {
-      let left = ms;
+      let left = braking ? 0 : ms;
       while (left > 0 && legs.length) left = follow(left);
     },
   };

@@ -27,6 +27,9 @@ export const createPhone = ({
     time.after(FIX_EVERY_MS, tick);
     bus.roll(FIX_EVERY_MS);
     tracker.tick();
+    if (!settings.screenOn && device.faults.strikes('deepSleep')) {
+      time.after(1, () => tracker.isTaskRunning() || time.doze(FIX_EVERY_MS - 1));
+    }
   };
   time.after(FIX_EVERY_MS, tick);
 
@@ -54,7 +57,7 @@ export const createPhone = ({
     /** Starts the app's process, ending any earlier one, and returns its services. */
     boot({ hasScreen = !relaunching } = {}) {
       device.kill();
-      device.life = createLife({ hasScreen, bornAt: time.now() });
+      device.life = createLife({ hasScreen });
       changed.emit();
       return createServices(device, device.life);
     },
@@ -83,13 +86,14 @@ export const createPhone = ({
 
     drive: announced(bus.drive),
     moveTo: announced(bus.moveTo),
+    brake: announced(bus.brake),
     park: announced(bus.park),
     async advance(ms) {
       await time.advance(ms);
       changed.emit();
     },
     async driveToEnd() {
-      while (bus.isDriving()) await time.advance(FIX_EVERY_MS);
+      while (bus.isDriving() && !bus.isBraking()) await time.advance(FIX_EVERY_MS);
       changed.emit();
     },
     /** Lets time pass until `promise` from the app settles. Gives undefined if the app dies first. */
@@ -112,6 +116,7 @@ export const createPhone = ({
       now: time.now() + settings.clockOffsetMs,
       position: bus.place(),
       driving: bus.isDriving(),
+      braking: bus.isBraking(),
       alive: Boolean(device.life?.alive),
       inFront: device.inFront(),
       tracking: tracker.isRegistered(),

@@ -96,5 +96,6 @@ export const createDevice = ({ at, language, startAt, ...handedIn }) => {
     },
   };
   device.tracker = createTracker(device);
+  device.cameToFront.on((inFront) => inFront && device.tracker.flush());
   return device;
 };

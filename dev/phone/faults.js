@@ -8,6 +8,8 @@ export const FAULTS = {
   // At each fix.
   clockJump: 0.002,
   silentTask: 0.001,
+  // At each second with the screen off and no task running: uptime stands still.
+  deepSleep: 0.9,
   // At each delivery of fixes.
   clump: 0.04,
   reorder: 0.04,

@@ -6,12 +6,11 @@ const forever = () => new Promise(() => {});
  * One life of the app's process. JavaScript cannot be stopped from outside, so a dead app is one
  * whose calls never return and whose listeners are never called.
  */
-export const createLife = ({ hasScreen, bornAt }) => {
+export const createLife = ({ hasScreen }) => {
   const ended = createSignal();
   const life = {
     alive: true,
     hasScreen,
-    bornAt,
     /** The location task, once the app has defined it. */
     task: null,
     onEnd: ended.on,

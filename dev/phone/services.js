@@ -7,6 +7,7 @@ const UUID = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
 /** What the app is handed for one life of its process: the same shape as `createDeviceServices`. */
 export const createServices = (device, life) => {
   const { changed, seen, settings, time, tracker } = device;
+  const bornAt = time.awakeMs();
 
   const note = (list, item) => {
     seen[list] = [...seen[list], item];
@@ -32,7 +33,7 @@ export const createServices = (device, life) => {
     ...createStorage(device, life),
     clock: {
       now: () => time.now() + settings.clockOffsetMs,
-      uptime: () => time.now() - life.bornAt,
+      uptime: () => time.awakeMs() - bornAt,
       setTimeout(fire, ms = 0) {
         const cancel = life.hold(() =>
           time.after(

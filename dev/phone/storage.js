@@ -1,5 +1,10 @@
 const SECURE = 'secure-store/';
 
+const secure = (key) => {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`The secure store refuses the key ${key}.`);
+  return SECURE + key;
+};
+
 /** AsyncStorage and the secure store, both on the phone's `disk`. */
 export const createStorage = (device, life) => {
   const { disk, faults } = device;
@@ -38,9 +43,9 @@ export const createStorage = (device, life) => {
       multiRemove: (keys) => keys.forEach(removeItem),
     }),
     secureStore: life.calls({
-      get: (key) => read('failSecureRead', () => get(SECURE + key)),
-      set: (key, value) => write('failSecureWrite', () => set(SECURE + key, value)),
-      remove: (key) => write('failSecureWrite', () => disk.delete(SECURE + key)),
+      get: (key) => read('failSecureRead', () => get(secure(key))),
+      set: (key, value) => write('failSecureWrite', () => set(secure(key), value)),
+      remove: (key) => write('failSecureWrite', () => disk.delete(secure(key))),
     }),
   };
 };

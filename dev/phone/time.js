@@ -16,6 +16,7 @@ const nextTurn = () =>
  */
 export const createTime = (startAt) => {
   let now = startAt;
+  let [dozedMs, wakesAt] = [0, startAt];
   let turn = Promise.resolve();
   const timers = new Set();
   const realWork = new Set();
@@ -51,6 +52,12 @@ export const createTime = (startAt) => {
 
   return {
     now: () => now,
+    /** The time that the processor has been awake, which is all that a phone's uptime counts. */
+    awakeMs: () => Math.max(now, wakesAt) - startAt - dozedMs,
+    doze(ms) {
+      dozedMs += ms;
+      wakesAt = now + ms;
+    },
     /** Calls `fire` in `ms`, or as soon after as `mayFire` allows. Returns its cancel. */
     after(ms, fire, mayFire = () => true) {
       const timer = { due: now + Math.max(1, Math.round(ms)), fire, mayFire };

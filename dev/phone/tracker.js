@@ -46,6 +46,8 @@ export const createTracker = (device) => {
       device.changed.emit();
     },
     halt,
+    /** Delivers what was saved up while the app was in the background. */
+    flush: () => delivery.offer([]),
     /** The system brings the service of a dead app back. */
     revive() {
       service = { startedInFront: false, subscribed: true };
