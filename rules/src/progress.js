@@ -7,7 +7,7 @@
 // that it caused. Times are epoch milliseconds.
 
 import { EXPECTED, automaticBoarding, refusalOf } from './boarding.js';
-import { endTrack, followPoint, readTrack, servedAt, startTrack } from './detector/track.js';
+import { NEW_TRACK, endTrack, followPoint, readTrack, servedAt } from './detector/track.js';
 
 export { canMark, canUndo, servedStatus } from './boarding.js';
 export { readTrack };
@@ -31,7 +31,8 @@ export const unresolvedStudents = (plan, { boardings }) =>
 const detect = (step, plan, progress, input) => {
   const waitingAt = (stopId) =>
     unresolvedStudents(plan, progress).filter((student) => student.stopId === stopId);
-  const { track, events } = step(plan, progress.track, input, (id) => waitingAt(id).length > 0);
+  const isAwaited = (stop) => waitingAt(stop.id).length > 0;
+  const { track, events } = step({ plan, track: progress.track, isAwaited }, input);
   const entries = events
     .filter(({ type }) => type === 'departed')
     .flatMap(({ stopId, at }) =>
@@ -42,7 +43,7 @@ const detect = (step, plan, progress, input) => {
 
 /** The progress of a trip that has just started. */
 export const startProgress = (plan) => ({
-  track: startTrack(plan),
+  track: NEW_TRACK,
   boardings: Object.fromEntries(plan.students.map(({ id }) => [id, EXPECTED])),
 });
 

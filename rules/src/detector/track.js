@@ -1,57 +1,101 @@
+// Stop detection: one reducer, (track, point) → (track, events). docs/stop-detection.md says why
+// it decides as it does.
+
 import { distanceM } from '../geo.js';
-import { APPROACH_M, EXIT_MARGIN_M } from '../limits.js';
+import { APPROACH_M } from '../limits.js';
+import { acceptUnsureHalt, considerHalt, followUnsureHalt } from './halts.js';
+import { AT_REST, isHalted, move } from './motion.js';
+import { NO_SIGNAL, sift } from './signal.js';
+import { approach, arrive, leave, skipUpTo } from './stops.js';
+import { continueVisit, droveThrough, isInside, startVisit } from './visit.js';
 
-const isOpen = ({ status }) => status === 'pending' || status === 'approaching';
+export const NEW_TRACK = {
+  signal: NO_SIGNAL,
+  motion: AT_REST,
+  next: 0, // The first stop not yet arrived at or skipped.
+  statuses: [], // By stop. Those past the end are pending.
+  servedAt: {}, // By stop: when the bus left after serving it.
+  visits: [], // More than one where circles overlap.
+  origin: null, // The last stop arrived at, or the start, and the distance driven by then.
+  unsure: null, // A halt beside a later stop that may have been a red light.
+  finishedAt: null,
+};
 
-export const startTrack = (plan) => ({
-  position: null,
-  distanceM: 0,
-  stops: plan.stops.map(() => ({ status: 'pending', at: null })),
-});
-
-export const followPoint = (plan, track, point) => {
-  const { lat, lng, headingDeg, at } = point;
-  const stops = [...track.stops];
-  const events = [];
-  const away = (i) => distanceM(point, plan.stops[i]);
-  const emit = (i, type) => {
-    stops[i] = { status: type, at };
-    events.push({ stopId: plan.stops[i].id, type, at, distanceM: Math.round(away(i)) });
-  };
-  stops.forEach(({ status }, i) => {
-    if (status === 'arrived' && away(i) > plan.stops[i].radiusM + EXIT_MARGIN_M)
-      emit(i, 'departed');
-  });
-  const next = stops.findIndex(isOpen);
-  if (next >= 0) {
-    const isNear = events.length > 0 || away(next) <= APPROACH_M;
-    if (stops[next].status === 'pending' && isNear) emit(next, 'approaching');
-    if (away(next) <= plan.stops[next].radiusM) emit(next, 'arrived');
+const followVisits = (turn, fix) => {
+  const { plan, track } = turn;
+  track.visits = track.visits.map((visit) => continueVisit(visit, plan.stops[visit.index], fix));
+  for (const visit of track.visits.filter(({ where }) => where === 'gone')) {
+    // A first fix during a visit means that the fixes which arrived there were wrong.
+    leave(turn, visit.index, { at: fix.at, isServed: !fix.isFirst && !droveThrough(visit) });
   }
-  const step = track.position ? distanceM(track.position, point) : 0;
-  const position = { lat, lng, headingDeg, at };
-  return { track: { position, distanceM: track.distanceM + step, stops }, events };
 };
 
-export const endTrack = (plan, track, { at, byDriver }) => {
-  const events = [];
-  const stops = track.stops.map((stop, i) => {
-    const status = isOpen(stop) ? 'skipped' : byDriver && stop.status === 'arrived' && 'departed';
-    if (!status) return stop;
-    events.push({ stopId: plan.stops[i].id, type: status, at });
-    return { status, at };
-  });
-  return { track: { ...track, stops }, events };
+const reachNextStops = (turn, fix) => {
+  const { plan, track } = turn;
+  while (track.next < plan.stops.length && isInside(plan.stops[track.next], fix)) {
+    arrive(turn, startVisit(track.next, fix), fix);
+  }
 };
 
-export const servedAt = (track, index) =>
-  track.stops[index]?.status === 'departed' ? track.stops[index].at : null;
+const announceNextStop = (turn, fix) => {
+  const { next, statuses } = turn.track;
+  const stop = turn.plan.stops[next];
+  const hasLeftPrevious = next > 0 && statuses[next - 1] !== 'arrived';
+  if (stop && (hasLeftPrevious || distanceM(stop, fix) <= APPROACH_M)) approach(turn, fix);
+};
 
-export const readTrack = (plan, { position, distanceM, stops }) => ({
-  position,
-  distanceM,
-  stops: plan.stops.map(({ id }, i) => ({ id, status: stops[i].status })),
-  nextStopId: plan.stops[stops.findIndex(isOpen)]?.id ?? null,
-  currentStopId: plan.stops[stops.findIndex(({ status }) => status === 'arrived')]?.id ?? null,
-  finishedAt: stops.length > 0 && !stops.some(isOpen) ? stops.at(-1).at : null,
+const followFix = (turn, fix) => {
+  const { track } = turn;
+  track.motion = move(track.motion, fix);
+  if (fix.isFirst) {
+    track.origin = { lat: fix.lat, lng: fix.lng, distanceM: track.motion.distanceM };
+    track.unsure = null;
+  }
+  followVisits(turn, fix);
+  if (track.unsure) followUnsureHalt(turn, fix);
+  reachNextStops(turn, fix);
+  if (isHalted(track.motion, fix)) considerHalt(turn, fix);
+  announceNextStop(turn, fix);
+};
+
+/** Takes the next point. `isAwaited(stop)` says whether a student is still expected at a stop. */
+export const followPoint = ({ plan, track, isAwaited }, point) => {
+  const { signal, fixes } = sift(track.signal, point);
+  const turn = { plan, track: { ...track, signal }, events: [], isAwaited };
+  for (const fix of fixes) followFix(turn, fix);
+  return turn;
+};
+
+/** Skips the stops never reached. The driver's own End Trip also departs the stop at hand. */
+export const endTrack = ({ plan, track, isAwaited }, { at, byDriver }) => {
+  const turn = { plan, track: { ...track }, events: [], isAwaited };
+  if (byDriver) {
+    // Nobody ends a trip at a red light.
+    if (track.unsure?.leftAt === null) acceptUnsureHalt(turn);
+    for (const visit of turn.track.visits) {
+      leave(turn, visit.index, { at, isServed: visit.where === 'inside' || !droveThrough(visit) });
+    }
+  }
+  if (turn.track.next < plan.stops.length) turn.track.finishedAt = at;
+  skipUpTo(turn, plan.stops.length, at);
+  turn.track.unsure = null;
+  return turn;
+};
+
+/** When the bus left the stop at `index` after serving it, or null if it has not. */
+export const servedAt = (track, index) => track.servedAt[index] ?? null;
+
+/** What a track says about the bus and the stops. */
+export const readTrack = (plan, { signal, motion, next, statuses, visits, finishedAt }) => ({
+  position: motion.position && {
+    lat: motion.position.lat,
+    lng: motion.position.lng,
+    headingDeg: motion.position.headingDeg,
+    at: signal.last.at,
+  },
+  distanceM: Math.round(motion.distanceM),
+  stops: plan.stops.map(({ id }, index) => ({ id, status: statuses[index] ?? 'pending' })),
+  nextStopId: plan.stops[next]?.id ?? null,
+  currentStopId: visits.length > 0 ? plan.stops[visits[0].index].id : null,
+  finishedAt,
 });
