@@ -1,0 +1,3 @@
+import Thread from './Thread.js';
+
+export default { Thread };
