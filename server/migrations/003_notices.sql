@@ -35,7 +35,7 @@ create table notices (
   sent_at timestamptz
 );
 create index on notices (trip_key);
-create index on notices (guardian_id);
+create index on notices (guardian_id, key);
 create index notices_due on notices (due_at) where state = 'pending';
 create index notices_open on notices (guardian_id)
   where state = 'pending' or claimed_until is not null;
@@ -61,3 +61,10 @@ create table texts (
 );
 create index on texts (due_at);
 create index on texts (recipient);
+
+-- How many replies a guardian has sent in the current window, counted across all processes.
+create table reply_counts (
+  guardian_id uuid primary key references guardians on delete cascade,
+  replies int not null,
+  resets_at timestamptz not null
+);
