@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-const localServer = () => {
+/** The address of the PostgreSQL that psql would use, over TCP. */
+export const localServer = () => {
   const { PGHOST = '127.0.0.1', PGPORT = 5432, PGDATABASE = 'postgres', PGUSER } = process.env;
   const [user, host] = [PGUSER ?? userInfo().username, PGHOST].map(encodeURIComponent);
   return `postgres://${user}@${host}:${PGPORT}/${PGDATABASE}`;

@@ -1,0 +1,5 @@
+export default {
+  name: 'Majung',
+  slug: 'majung',
+  web: { output: 'single', favicon: '../app/assets/icon.png' },
+};
