@@ -22,5 +22,5 @@ export const showTrip = async ({ driver, director }, logins) => {
   }
   await readiness.agree();
   await routes.refresh();
-  await trips.start({ route: routes.store.get().routes.find(({ stops }) => stops.length) });
+  await trips.start(routes.store.get().routes.find(({ stops }) => stops.length));
 };
