@@ -15,3 +15,13 @@ export const createStore = (initial) => {
     },
   };
 };
+
+/** Calls `listener` with the new value whenever one field of a store changes. */
+export const onChange = (store, field, listener) => {
+  let last = store.get()[field];
+  return store.subscribe((state) => {
+    if (state[field] === last) return;
+    last = state[field];
+    listener(last);
+  });
+};
