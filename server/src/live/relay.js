@@ -5,6 +5,7 @@ const CHANNEL = 'majung';
 const GATHER_MS = 50;
 const RECONNECT_MS = 1000;
 const PROBE_MS = 15_000;
+const LISTEN = { text: `listen ${CHANNEL}`, query_timeout: PROBE_MS };
 // NOTIFY takes under 8,000 bytes, and an event is a few ids.
 const EVENTS_PER_NOTIFY = 25;
 
@@ -42,7 +43,7 @@ export const openRelay = async ({ pool, log }) => {
   const listen = async () => {
     const client = await pool.connect();
     try {
-      await client.on('notification', hear).query(`listen ${CHANNEL}`);
+      await client.on('notification', hear).query(LISTEN);
       return client;
     } catch (error) {
       client.release(true);
@@ -59,7 +60,7 @@ export const openRelay = async ({ pool, log }) => {
     try {
       while (!closing.signal.aborted) {
         await sleep(PROBE_MS, null, { signal: lost.signal });
-        await client.query({ text: 'select', query_timeout: PROBE_MS });
+        await client.query(LISTEN);
       }
     } catch {
       letGo();
