@@ -1,1 +1,26 @@
-export default { ko: {}, en: {} };
+export default {
+  ko: {
+    earlierTrips: '지난 운행',
+    academy: '학원 관리',
+    showMore: '%{more}건 더 보기',
+    showFewer: '접기',
+    needsAction: '확인 필요 %{total}건',
+    resolve: '확인 완료',
+    running: '운행 중',
+    runningTotal: '운행 중 %{total}대',
+    noTrips: '운행 중인 차량이 없어요.',
+    noTripsHint: '기사님이 운행을 시작하면 여기에 보여요.',
+  },
+  en: {
+    earlierTrips: 'Earlier trips',
+    academy: 'Academy',
+    showMore: 'Show %{more} more',
+    showFewer: 'Show fewer',
+    needsAction: 'Needs action (%{total})',
+    resolve: 'Resolve',
+    running: 'Running now',
+    runningTotal: 'Running now (%{total})',
+    noTrips: 'No trips running.',
+    noTripsHint: 'A trip appears here when its driver starts it.',
+  },
+};

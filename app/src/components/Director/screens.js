@@ -1,0 +1,3 @@
+import DirectorHome from './DirectorHome.js';
+
+export default { DirectorHome };

@@ -1,0 +1,61 @@
+import { readTrack, summarise } from '@majung/rules/progress';
+
+import { flagsOf } from '../trips/flags.js';
+import { TRIPS, TRIP_COLUMNS } from '../trips/read.js';
+
+const SOUGHT_STUDENTS = `
+  select student ->> 'id' from jsonb_array_elements(t.plan -> 'students') student
+  where strpos(lower(student ->> 'name'), lower($4)) > 0`;
+
+const LIST_TRIPS = `
+  select ${TRIP_COLUMNS}, t.kind, t.permission_lost as "permissionLost",
+    u.display_name as "driverName", array(${SOUGHT_STUDENTS}) as "soughtIds"
+  from ${TRIPS} join users u on u.id = t.driver_id
+  where t.academy_id = $1
+    and ($2::text is null or t.state = $2)
+    and ($3::date is null or t.day = $3)
+    and ($4::text is null or exists (${SOUGHT_STUDENTS}))
+    and ($5::uuid is null or (t.started_at, t.key) < (
+      select started_at, key from trips where id = $5 and academy_id = $1
+    ))
+  order by t.started_at desc, t.key desc limit $6`;
+
+const moment = (ms) => ms && new Date(ms);
+
+const present = (trip, now) => {
+  const { id, kind, state, endedBy, driverName, plan, progress } = trip;
+  const { nextStopId } = readTrack(plan, progress.track);
+  return {
+    ...{ id, cursor: id, kind, state, endedBy, driverName },
+    routeName: plan.routeName,
+    routeNumber: plan.routeNumber,
+    direction: plan.direction,
+    startedAt: moment(trip.startedAt),
+    endedAt: moment(trip.endedAt),
+    positionAt: moment(trip.positionAt),
+    nextStopName: plan.stops.find((stop) => stop.id === nextStopId)?.name ?? null,
+    stopCount: plan.stops.length,
+    summary: summarise(plan, progress),
+    flags: flagsOf(trip, now),
+    students: plan.students
+      .filter((student) => trip.soughtIds.includes(student.id))
+      .map((student) => ({ ...student, status: progress.boardings[student.id].status })),
+  };
+};
+
+/**
+ * A page of the academy's trips, latest start first. `student` keeps the trips that carried someone
+ * of that name, and lists them in `students`.
+ */
+export const listTrips = async ({ pool, clock }, { user, query }) => {
+  const { state, day, student, before, limit } = query;
+  const { rows } = await pool.query(LIST_TRIPS, [
+    user.academyId,
+    state,
+    day,
+    student,
+    before,
+    limit,
+  ]);
+  return rows.map((trip) => present(trip, clock.now()));
+};
