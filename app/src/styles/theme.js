@@ -32,6 +32,7 @@ const scales = {
     column: 560,
   },
   type: {
+    brand: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 54, letterSpacing: -1.2 },
     hero: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 39, letterSpacing: -0.6 },
     title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 29, letterSpacing: -0.3 },
     heading: { fontFamily: FONTS.medium, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },

@@ -3,6 +3,7 @@ export default {
   ko: {
     offline: '인터넷에 연결되지 않았어요. 연결을 확인하고 다시 시도해 주세요.',
     unknown: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    wrong_pin: '휴대폰 번호 또는 비밀번호가 맞지 않아요.',
     bad_input: '입력한 내용을 다시 확인해 주세요.',
     signed_out: '비밀번호(PIN)를 다시 입력해 주세요.',
     not_found: '찾을 수 없어요. 이미 삭제되었을 수 있어요.',
@@ -14,6 +15,7 @@ export default {
   en: {
     offline: 'No connection. Check it and try again.',
     unknown: 'Something went wrong. Try again in a moment.',
+    wrong_pin: 'Phone number or PIN is incorrect.',
     bad_input: 'Check what you entered.',
     signed_out: 'Enter your PIN again.',
     not_found: 'This could not be found. It may have been removed.',

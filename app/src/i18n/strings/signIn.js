@@ -1,1 +1,45 @@
-export default { ko: {}, en: {} };
+export default {
+  ko: {
+    tagline: '학원 차량 운행, 시작만 누르세요',
+    phone: '휴대폰 번호',
+    phoneExample: '01012345678',
+    pin: '비밀번호(PIN)',
+    pinExample: '숫자 6자리',
+    submit: '로그인',
+    invalid: {
+      phone: '휴대폰 번호 10~11자리를 입력해 주세요.',
+      pin: '숫자 6자리를 입력해 주세요.',
+    },
+    help: '비밀번호는 학원에서 발급해 드려요.',
+    offline: '인터넷에 연결되지 않았어요',
+    locked:
+      '비밀번호를 5번 틀려서 10분 동안 잠겼어요. %{time}에 다시 시도하거나 학원에 문의해 주세요.',
+    again: '%{name}(%{phone}) 님, 로그인이 만료됐어요. 비밀번호를 다시 입력해 주세요.',
+    againTitle: '다시 로그인',
+    someoneElse: '다른 번호 사용하기',
+    neededToSend: '위치는 저장하고 있어요. 정차한 뒤 비밀번호를 입력하면 다시 전송돼요.',
+    enterPin: '비밀번호 입력',
+    later: '나중에',
+  },
+  en: {
+    tagline: 'Press Start. Parents hear the rest.',
+    phone: 'Phone number',
+    phoneExample: '01012345678',
+    pin: 'PIN',
+    pinExample: '6 digits',
+    submit: 'Sign in',
+    invalid: {
+      phone: 'Enter a mobile number of 10 or 11 digits.',
+      pin: 'Enter all 6 digits.',
+    },
+    help: 'Your academy issues your PIN.',
+    offline: 'No connection',
+    locked: 'Locked for 10 minutes after 5 wrong PINs. Try again at %{time}, or ask your academy.',
+    again: '%{name} (%{phone}), your sign-in has expired. Enter your PIN again.',
+    againTitle: 'Sign in again',
+    someoneElse: 'Use another number',
+    neededToSend: 'The trip is being saved. Once parked, enter your PIN to send it.',
+    enterPin: 'Enter PIN',
+    later: 'Later',
+  },
+};
