@@ -39,18 +39,26 @@ const weekdays = z
   .array(z.int().min(0).max(7))
   .overwrite((days) => EVERY_WEEKDAY.filter((day) => days.includes(day) || days.includes(day % 7)));
 
+// A phone's number pad has no colon.
+const CLOCK_TIME = /^([01]?\d|2[0-3]):?([0-5]\d)(?::00)?$/;
+const clockTime = z
+  .string()
+  .trim()
+  .regex(CLOCK_TIME, 'must be a time like 15:30')
+  .overwrite((text) => text.replace(CLOCK_TIME, '$1:$2').padStart(5, '0'));
+
 /** What a director can change of a route. With no weekdays, it rests. */
 export const routeDetails = z.object({
   name,
   direction: z.enum(['pickup', 'dropoff']),
-  plannedStart: z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d(:00)?$/, 'must be a time like 15:30'),
+  plannedStart: clockTime,
   weekdays,
   driverId: uuid,
 });
 
 /** A new route. */
 export const routeInput = routeDetails.extend({
-  weekdays: weekdays.min(1).default(EVERY_WEEKDAY),
+  weekdays: weekdays.default(EVERY_WEEKDAY),
   pathPolyline: pathPolyline.nullish(),
   stops: z
     .array(place.extend({ name, radiusM: stopDetails.shape.radiusM.default(DEFAULT_RADIUS_M) }))

@@ -6,7 +6,9 @@ import { notFound } from '../http/errors.js';
 const ROUTES = `
   select r.id, r.academy_id as "academyId", r.number, r.name, r.direction,
     to_char(r.planned_start, 'HH24:MI') as "plannedStart", r.weekdays,
-    r.driver_id as "driverId", r.path_polyline as "pathPolyline", r.version,
+    r.driver_id as "driverId", d.display_name as "driverName",
+    d.deactivated_at is not null as "driverDeactivated",
+    r.path_polyline as "pathPolyline", r.version,
     (select coalesce(json_agg(json_build_object(
          'id', s.id, 'routeId', r.id, 'order', s.position, 'name', s.name,
          'lat', s.lat, 'lng', s.lng, 'radiusM', s.radius_m) order by s.position), '[]')
@@ -16,7 +18,7 @@ const ROUTES = `
          'absent', s.absent_on is not distinct from $2) order by s.name, s.id), '[]')
      from rides ride join students s on s.id = ride.student_id
      where ride.route_id = r.id) as students
-  from routes r
+  from routes r join users d on d.id = r.driver_id
   where r.academy_id = $1
     and ($3::uuid is null or r.driver_id = $3)
     and ($4::uuid is null or r.id = $4)

@@ -9,6 +9,7 @@ import {
 import { uuid } from '@majung/rules/inputs';
 import * as z from 'zod';
 
+import { setAbsence } from './absence.js';
 import {
   addDriver,
   changeDriver,
@@ -25,6 +26,7 @@ import { listStudents, showStudent } from './readStudents.js';
 import { pageQuery } from '../http/paging.js';
 
 const studentSearch = pageQuery(uuid).extend({ search: z.literal('').or(name).optional() });
+const absence = z.object({ absent: z.boolean() });
 
 export const academyRoutes = [
   { call: 'GET /drivers', who: 'director', handle: listDrivers },
@@ -56,6 +58,7 @@ export const academyRoutes = [
     body: studentInput.partial(),
     handle: changeStudent,
   },
+  { call: 'POST /students/:id/absence', who: 'director', body: absence, handle: setAbsence },
   { call: 'DELETE /students/:id', who: 'director', handle: removeStudent },
   { call: 'POST /guardians/:id/link', who: 'director', handle: reissueGuardianLink },
 ];
