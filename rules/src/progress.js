@@ -10,7 +10,7 @@ import { EXPECTED, automaticBoarding, refusalOf } from './boarding.js';
 import { NEW_TRACK, endTrack, followPoint, readTrack, servedAt } from './detector/track.js';
 
 export { canMark, canUndo, servedStatus } from './boarding.js';
-export { readTrack };
+export { readTrack, withoutPlaces } from './detector/track.js';
 
 /** Writes `[student, boarding]` pairs. With none, `boardings` stays the same object. */
 const record = (progress, events, entries) => {

@@ -82,6 +82,15 @@ export const endTrack = ({ plan, track, isAwaited }, { at, byDriver }) => {
   return turn;
 };
 
+/** The track without any place where the bus was. Its stops and its distance stay. */
+export const withoutPlaces = (track) => ({
+  ...track,
+  signal: NO_SIGNAL,
+  motion: { ...AT_REST, distanceM: track.motion.distanceM },
+  origin: null,
+  unsure: null,
+});
+
 /** When the bus left the stop at `index` after serving it, or null if it has not. */
 export const servedAt = (track, index) => track.servedAt[index] ?? null;
 

@@ -1,0 +1,50 @@
+// From a drive to a route: the path that is saved, what is too little to save, and who moves where.
+
+import simplify from 'simplify-js';
+
+import { distanceM, flatMetres } from './geo.js';
+import { PATH_TOLERANCE_M, RECORDING_MIN_M, RECORDING_MIN_STOPS, STOP_MATCH_M } from './limits.js';
+
+/** GPS cannot tell which side of a road a stop is on. */
+const ROAD_WIDTH_M = 30;
+
+/** The fewest of `places` whose line stays within 5 m of them all. */
+export const simplifyPath = (places) => {
+  if (places.length === 0) return [];
+  // A degree of longitude is longest nearest the equator, so this scale understates no distance.
+  const widest = places.reduce((a, b) => (Math.abs(b.lat) < Math.abs(a.lat) ? b : a));
+  const project = flatMetres(widest);
+  const points = places.map((place) => ({ ...project(place), place }));
+  // The library's faster mode simplifies twice, and the two errors add up.
+  return simplify(points, PATH_TOLERANCE_M, true).map(({ place }) => place);
+};
+
+/** Why a recording cannot be saved: any of `path_too_short` and `too_few_stops`. */
+export const recordingFaults = ({ lengthM, stopCount }) => [
+  ...(lengthM < RECORDING_MIN_M ? ['path_too_short'] : []),
+  ...(stopCount < RECORDING_MIN_STOPS ? ['too_few_stops'] : []),
+];
+
+const shareOfWay = (index, { length }) => (index + 0.5) / length;
+
+/**
+ * For each old stop, the index of the new one that takes its place, or null with none within 100 m.
+ * That is the nearest. Where the bus passes a place twice, it is the pass at the same stage.
+ */
+export const matchStops = (oldStops, newStops) =>
+  oldStops.map((old, oldIndex) => {
+    const [nearest, ...others] = newStops
+      .map((stop, index) => ({
+        index,
+        awayM: distanceM(old, stop),
+        shift: Math.abs(shareOfWay(index, newStops) - shareOfWay(oldIndex, oldStops)),
+      }))
+      .filter(({ awayM }) => awayM <= STOP_MATCH_M)
+      .sort((a, b) => a.awayM - b.awayM);
+    if (!nearest) return null;
+    const otherPasses = others.filter(
+      ({ index, awayM }) =>
+        Math.abs(index - nearest.index) > 1 && awayM - nearest.awayM <= ROAD_WIDTH_M
+    );
+    return [nearest, ...otherPasses].sort((a, b) => a.shift - b.shift)[0].index;
+  });
