@@ -34,6 +34,8 @@ test('a message reaches the other side on another process, with its unread count
   assert.equal((await phone.next('unread')).unread, 1);
   await director.post(`/threads/${driver.id}/read`, {});
   await office.next('unread', ({ unread }) => unread === 0);
+  assert.equal((await phone.next('message.read')).seq, 2);
+  assert.equal((await driver.get(`/threads/${driver.id}`)).otherReadSeq, 2);
 });
 
 test('a clientId raced against itself on two processes is stored and told once', async () => {

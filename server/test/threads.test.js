@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 
+import { createCaller } from './support/caller.js';
 import { openSite, until } from './support/site.js';
 import { connect } from './support/socket.js';
 import { postParentReply, readParentMessages } from '../src/messages/parentThreads.js';
@@ -26,7 +27,8 @@ test('a new driver has one thread, which the director sees too', async () => {
     [academyId, kind, participantIds, studentId, lastMessageAt, unread, title],
     [director.academyId, 'driver', [director.id, driver.id], null, null, 0, driver.displayName]
   );
-  assert.deepEqual(await director.get(`/threads/${thread.id}`), thread);
+  assert.equal(thread.phone, director.phone);
+  assert.deepEqual(await director.get(`/threads/${thread.id}`), { ...thread, phone: driver.phone });
 });
 
 test('threads come by latest message, and paging meets each once', async () => {
@@ -94,6 +96,14 @@ test("a reply lands under the student's name, and the answer goes back once", as
     told.map(({ fromGuardian }) => fromGuardian),
     [true, false, false]
   );
+});
+
+test('a thread promises a text only where a gateway is set up', async () => {
+  const { director, students } = await site.newRoute();
+  const { threadId } = await reply(students[0], '안녕하세요');
+  const withNoChannel = createCaller((await site.spawnServer()).url, () => director.token);
+  assert.equal((await director.get(`/threads/${threadId}`)).channel, 'sms');
+  assert.equal((await withNoChannel.get(`/threads/${threadId}`)).channel, 'page_only');
 });
 
 test("a guardian cannot write about another's child, and a driver cannot read a reply", async () => {

@@ -1,3 +1,5 @@
+import { ignore } from '../promises.js';
+
 const QUIET_MS = 25_000;
 const ANSWER_MS = 10_000;
 const FIRST_PAUSE_MS = 500;
@@ -61,7 +63,7 @@ export const createSocket = ({ apiUrl, clock, network }, session) => {
   const retry = async (code) => {
     hangUp();
     // If the session is really over, its owner hears of it from the refresh and closes this.
-    if (code === SIGNED_OUT) await session.refresh().catch(() => {});
+    if (code === SIGNED_OUT) await session.refresh().catch(ignore);
     if (wanted && !line) after(pauseAfter(failures++), connect);
   };
 
@@ -88,6 +90,8 @@ export const createSocket = ({ apiUrl, clock, network }, session) => {
       wanted = false;
       hangUp();
     },
+    /** Replaces the line at once, whatever its state. */
+    reconnect: () => wanted && connect(),
     /** Connects now if it was waiting to, and otherwise makes sure that the line still stands. */
     wake() {
       if (ready) ping();

@@ -1,5 +1,10 @@
+import { Mutex } from 'async-mutex';
+
+import { sayWhileDriving } from './sayWhileDriving.js';
+import { ignore } from '../promises.js';
+import { openShelf } from '../shelf.js';
+
 const REMEMBERED = 200;
-const SHOWN_KEY = 'announced';
 
 const describeMessage = ({ message, thread }, t) => ({
   id: message.id,
@@ -24,16 +29,10 @@ const describeAlert = ({ alert }, t) => ({
  * really shown or spoken, and sends the director the rest by text or mail.
  */
 export const createAnnouncer = (core, conversations) => {
-  const { notifications, speech, storage } = core.services;
+  const { notifications, storage } = core.services;
+  const shelf = openShelf(storage, 'phone');
+  const oneAtATime = new Mutex();
   let shownIds;
-  let turn = Promise.resolve();
-
-  const speak = ({ fromDirector, text }) => {
-    const { speech: wanted, language } = core.settings.store.get();
-    if (!fromDirector || !wanted || core.trips.store.get().trip?.state !== 'active') return false;
-    speech.speak(core.t('messages.spoken', { text }), language);
-    return true;
-  };
 
   const notify = async (notification) => {
     if ((await notifications.getPermission()) !== 'granted') return false;
@@ -43,35 +42,31 @@ export const createAnnouncer = (core, conversations) => {
 
   const present = async (frame) => {
     if (frame.alert) return notify(describeAlert(frame, core.t));
-    const spoken = speak(frame.message);
+    const spoken = sayWhileDriving(core, core.t('messages.spoken', { text: frame.message.text }));
     if (conversations.isBeingRead(frame.thread.id)) return true;
-    return (await notify(describeMessage(frame, core.t)).catch(() => false)) || spoken;
+    return (await notify(describeMessage(frame, core.t)).catch(ignore)) || spoken;
   };
 
   const announce = async (frame) => {
     const { id, senderId } = frame.message ?? frame.alert;
     const { user } = core.session.store.get();
     if (!user || senderId === user.id) return;
-    shownIds ??= JSON.parse(await storage.getItem(SHOWN_KEY).catch(() => null)) ?? [];
+    shownIds ??= (await shelf.read('announced').catch(ignore)) ?? [];
     if (!shownIds.includes(id)) {
       if (!(await present(frame))) return;
       shownIds = [...shownIds, id].slice(-REMEMBERED);
-      await storage.setItem(SHOWN_KEY, JSON.stringify(shownIds)).catch(() => {});
+      await shelf.write('announced', shownIds).catch(ignore);
     }
     // If this is lost, the next catch-up offers it again, and it is confirmed then.
-    core.api.post('/announcements/shown', { ids: [id] }).catch(() => {});
+    core.api.post('/announcements/shown', { ids: [id] }).catch(ignore);
   };
 
   /** Shows a `message.new` or `alert.new` frame, once per id. What fails is left to the server. */
-  const show = (frame) => (turn = turn.then(() => announce(frame)).catch(() => {}));
+  const show = (frame) => oneAtATime.runExclusive(() => announce(frame)).catch(ignore);
 
   return {
     show,
     /** Shows what came while the socket was down. */
-    catchUp: () =>
-      core.api.get('/announcements').then(
-        ({ data }) => data.forEach(show),
-        () => {}
-      ),
+    catchUp: () => core.api.get('/announcements').then(({ data }) => data.forEach(show), ignore),
   };
 };

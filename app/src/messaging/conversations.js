@@ -1,9 +1,17 @@
+import { ignore } from '../promises.js';
 import { createStore } from '../store.js';
 
 const PAGE = 50;
 
 /** What is known of a thread before anything has been fetched. */
-export const NO_CONVERSATION = { status: 'loading', thread: null, messages: [], seenSeq: 0 };
+export const NO_CONVERSATION = {
+  status: 'loading',
+  thread: null,
+  messages: [],
+  // The newest message that has been on this screen, and the newest read before it was opened.
+  seenSeq: 0,
+  leftOffSeq: null,
+};
 
 /** Both lists as one, newest first, and only as far back as it runs without a gap. */
 const joined = (known, arrived) => {
@@ -27,21 +35,32 @@ export const createConversations = (core, socket, outbox) => {
     store.set({ threads: { ...store.get().threads, [id]: conversation } });
   // An answer that comes after its thread was left, or its user signed out, changes nothing.
   const change = (id, changes) => get(id) && put(id, { ...get(id), ...changes });
+  const changeThread = (id, changes) => change(id, { thread: { ...get(id)?.thread, ...changes } });
   const isBeingRead = (id) => onScreen.has(id) && core.services.lifecycle.isForeground();
 
   const markRead = (id) => {
-    if (isBeingRead(id)) change(id, { seenSeq: get(id)?.messages[0]?.seq ?? 0 });
-    const { thread, seenSeq } = get(id) ?? NO_CONVERSATION;
-    if (!thread || seenSeq <= thread.readSeq) return;
-    const unread = seenSeq >= thread.lastSeq ? 0 : thread.unread;
-    change(id, { thread: { ...thread, readSeq: seenSeq, unread } });
+    const { thread, messages, leftOffSeq } = get(id);
+    if (!thread) return;
+    if (isBeingRead(id)) {
+      change(id, {
+        seenSeq: messages[0]?.seq ?? 0,
+        leftOffSeq: leftOffSeq ?? (thread.unread && thread.readSeq),
+      });
+    }
+    const { seenSeq } = get(id);
+    if (seenSeq <= thread.readSeq) return;
+    changeThread(id, { readSeq: seenSeq, unread: seenSeq >= thread.lastSeq ? 0 : thread.unread });
     // If this is lost, the next load finds the server behind and says it again.
-    core.api.post(`/threads/${id}/read`, { seq: seenSeq }).catch(() => {});
+    core.api.post(`/threads/${id}/read`, { seq: seenSeq }).catch(ignore);
   };
 
-  const add = (id, messages, changes) => {
-    if (!get(id)) return;
-    change(id, { messages: joined(get(id).messages, messages), ...changes });
+  const add = (id, messages, thread) => {
+    const known = get(id);
+    if (!known) return;
+    change(id, { messages: joined(known.messages, messages) });
+    // A frame can overtake an answer.
+    const isOlder = thread?.lastSeq < known.thread?.lastSeq;
+    if (thread) changeThread(id, isOlder ? { ...thread, ...known.thread } : thread);
     for (const { clientId } of messages) outbox.remove(clientId);
     markRead(id);
   };
@@ -52,27 +71,33 @@ export const createConversations = (core, socket, outbox) => {
   const load = async (id) => {
     try {
       const [thread, messages] = await Promise.all([core.api.get(`/threads/${id}`), fetchPage(id)]);
-      const overtaken = get(id)?.thread?.lastSeq > thread.data.lastSeq;
-      add(id, messages, { status: 'ready', ...(!overtaken && { thread: thread.data }) });
+      add(id, messages, thread.data);
+      change(id, { status: 'ready' });
     } catch {
       change(id, { status: 'failed' });
     }
   };
 
   const receive = ({ message, thread }) => {
-    const known = message && get(message.threadId);
+    const known = get(message.threadId);
     if (!known) return;
     const missedSome = message.seq > (known.messages[0]?.seq ?? 0) + 1;
-    add(message.threadId, [message], thread && { thread });
+    add(message.threadId, [message], thread);
     if (missedSome) load(message.threadId);
   };
 
-  socket.onFrame('ready', () => Object.keys(store.get().threads).forEach(load));
+  const loadAll = () => Object.keys(store.get().threads).forEach(load);
+
+  socket.onFrame('ready', loadAll);
   socket.onFrame('message.new', receive);
-  socket.onFrame('message.state', receive);
+  // A refusal may mean that the thread has been closed.
+  socket.onFrame('message.state', (frame) => (frame.message ? receive(frame) : loadAll()));
+  socket.onFrame('message.read', ({ threadId, seq }) => {
+    if (seq > get(threadId)?.thread?.otherReadSeq) changeThread(threadId, { otherReadSeq: seq });
+  });
   socket.onFrame('unread', ({ threadId, unread }) => {
     const { thread, seenSeq } = get(threadId) ?? NO_CONVERSATION;
-    if (seenSeq < thread?.lastSeq) change(threadId, { thread: { ...thread, unread } });
+    if (seenSeq < thread?.lastSeq) changeThread(threadId, { unread });
   });
 
   return {
@@ -87,7 +112,7 @@ export const createConversations = (core, socket, outbox) => {
     /** Follows a thread and marks it read for as long as it is on screen. Returns how to leave. */
     show(id) {
       onScreen.add(id);
-      put(id, get(id) ?? NO_CONVERSATION);
+      put(id, { ...(get(id) ?? NO_CONVERSATION), leftOffSeq: null });
       markRead(id);
       load(id);
       return () => {
@@ -101,7 +126,8 @@ export const createConversations = (core, socket, outbox) => {
       if (!(oldest?.seq > 1) || paging.has(id)) return;
       paging.add(id);
       try {
-        add(id, await fetchPage(id, oldest.cursor), { status: 'ready' });
+        add(id, await fetchPage(id, oldest.cursor));
+        change(id, { status: 'ready' });
       } catch {
         change(id, { status: 'failed' });
       } finally {

@@ -1,8 +1,10 @@
 import { createAnnouncer } from './announcer.js';
 import { createConversations } from './conversations.js';
 import { createOutbox } from './outbox.js';
+import { sayWhileDriving } from './sayWhileDriving.js';
 import { createSocket } from '../api/socket.js';
 import { NO_PUSH } from '../device/pushChannel.js';
+import { ignore } from '../promises.js';
 
 /**
  * Messages and live updates, with no React. Nothing connects before `launch`, so a location task
@@ -11,7 +13,9 @@ import { NO_PUSH } from '../device/pushChannel.js';
 export const createMessaging = (core) => {
   const { lifecycle, network, push = NO_PUSH } = core.services;
   const socket = createSocket(core.services, core.session);
-  const outbox = createOutbox(core.services, socket);
+  const outbox = createOutbox(core.services, socket, (text) =>
+    sayWhileDriving(core, core.t('messages.spokenFailure', { text }))
+  );
   const conversations = createConversations(core, socket, outbox);
   const announcer = createAnnouncer(core, conversations);
   let userId;
@@ -32,7 +36,7 @@ export const createMessaging = (core) => {
     core.session
       .accessToken()
       .then((token) => push.register(token))
-      .catch(() => {});
+      .catch(ignore);
 
   socket.onFrame('ready', announcer.catchUp);
   socket.onFrame('ready', registerPush);
@@ -45,7 +49,8 @@ export const createMessaging = (core) => {
     onFrame: socket.onFrame,
     launch() {
       push.onMessage(announcer.show);
-      lifecycle.onChange((isForeground) => isForeground && socket.wake());
+      // A suspended app's socket is often dead, and a new one's `ready` starts every catch-up.
+      lifecycle.onChange((isForeground) => isForeground && socket.reconnect());
       network.onChange((isConnected) => isConnected && socket.wake());
       core.session.store.subscribe(followSession);
       followSession(core.session.store.get());

@@ -14,9 +14,11 @@ export const broadcast = ({ pool, relay }, audience) => {
     return done;
   };
 
+  const sideOf = (academyId, threadId, role) =>
+    role === 'director' ? audience.directors(academyId) : audience.user(academyId, threadId);
+
   const tellSide = async ({ academyId, threadId, role }, message) => {
-    const side =
-      role === 'director' ? audience.directors(academyId) : audience.user(academyId, threadId);
+    const side = sideOf(academyId, threadId, role);
     if (!side.length) return;
     const thread = await findThread(pool, side[0].user, threadId);
     if (message) sendTo(side, { type: 'message.new', message, thread });
@@ -31,8 +33,14 @@ export const broadcast = ({ pool, relay }, audience) => {
     }
   };
 
+  const tellOfReading = ({ academyId, threadId, role, seq }) => {
+    const writers = sideOf(academyId, threadId, role === 'director' ? 'driver' : 'director');
+    sendTo(writers, { type: 'message.read', threadId, seq });
+    return tellSide({ academyId, threadId, role });
+  };
+
   relay.subscribe('message', inTurn(tellBothSides));
-  relay.subscribe('read', inTurn(tellSide));
+  relay.subscribe('read', inTurn(tellOfReading));
   relay.subscribe('trip', ({ academyId, driverId, tripId }) =>
     sendTo(audience.directors(academyId, driverId), { type: 'trip.updated', tripId })
   );

@@ -13,17 +13,22 @@ const readThreads = async (db, user, { id, before, limit }) => {
        array(select id from users where academy_id = $1 and role = 'director')
          || array_remove(array[t.driver_id, t.guardian_id], null) as "participantIds",
        t.student_id as "studentId", coalesce(d.display_name, s.name) as title,
-       coalesce(d.phone, g.phone) as phone,
+       case when $2::uuid is null then coalesce(d.phone, g.phone)
+         else (select min(phone) from users where academy_id = $1 and role = 'director')
+       end as phone, g.email,
        coalesce(gs.guardian_id, d.id) is not null and d.deactivated_at is null as "canReply",
        latest.sent_at as "lastMessageAt", left(latest.text, ${PREVIEW_LENGTH}) as "lastText",
-       latest.from_director as "lastFromDirector", t.last_seq as "lastSeq", mine.seq as "readSeq",
+       latest.from_director as "lastFromDirector", t.last_seq as "lastSeq",
+       reading.own as "readSeq", reading.other as "otherReadSeq",
        (select count(*)::int from messages m
-        where m.thread_id = t.id and m.seq > mine.seq and m.from_director = ($2::uuid is not null)
+        where m.thread_id = t.id and m.seq > reading.own
+          and m.from_director = ($2::uuid is not null)
        ) as unread
      from threads t
      cross join lateral (
-       select case when $2::uuid is null then t.director_read_seq else t.driver_read_seq end as seq
-     ) mine
+       select case when $2::uuid is null then t.director_read_seq else t.driver_read_seq end as own,
+         case when $2::uuid is null then t.driver_read_seq else t.director_read_seq end as other
+     ) reading
      left join users d on d.id = t.driver_id
      left join students s on s.id = t.student_id
      left join guardianships gs on (gs.guardian_id, gs.student_id) = (t.guardian_id, t.student_id)
@@ -49,8 +54,13 @@ export const findThread = async (db, user, id) => {
 /** The caller's threads, by latest message. Those with no message yet come last. */
 export const listThreads = ({ pool }, { user, query }) => readThreads(pool, user, query);
 
-/** One of the caller's threads. */
-export const getThread = ({ pool }, { user, params }) => findThread(pool, user, params.id);
+/** One of the caller's threads. A parent's also says by which `channel` an answer would go. */
+export const getThread = async ({ pool, sms, mail }, { user, params }) => {
+  const thread = await findThread(pool, user, params.id);
+  if (thread.kind !== 'parent') return thread;
+  const channel = (sms && thread.phone && 'sms') || (mail && thread.email && 'mail') || 'page_only';
+  return { ...thread, channel };
+};
 
 /** The newest messages, or the newest before a cursor, in the order in which they were sent. */
 export const listMessages = async ({ pool }, { user, params, query }) => {
@@ -69,14 +79,15 @@ export const markRead = async ({ pool, clock, relay }, { user, params, body }) =
   const { id, lastSeq } = await findThread(pool, user, params.id);
   const isDriver = user.role === 'driver';
   const column = isDriver ? 'driver_read_seq' : 'director_read_seq';
+  const seq = Math.min(body.seq ?? lastSeq, lastSeq);
   await pool.query(
     `with announced as (
        update messages set announced_at = $3
        where thread_id = $1 and seq <= $2 and announced_at is null and from_director = $4
      )
      update threads set ${column} = greatest(${column}, $2) where id = $1`,
-    [id, Math.min(body.seq ?? lastSeq, lastSeq), new Date(clock.now()), isDriver]
+    [id, seq, new Date(clock.now()), isDriver]
   );
-  relay.publish('read', { academyId: user.academyId, threadId: id, role: user.role });
+  relay.publish('read', { academyId: user.academyId, threadId: id, role: user.role, seq });
   return findThread(pool, user, id);
 };
