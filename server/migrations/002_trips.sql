@@ -56,14 +56,15 @@ create table tracks (
   track json not null
 ) with (fillfactor = 50);
 
+-- A row is 64 bytes with no padding. Two more bytes would cost eight.
 create table points (
   trip_key int not null,
   seq int not null,
   recorded_at timestamptz not null,
   lat float8 not null,
   lng float8 not null,
-  accuracy_m real not null,
-  speed_mps real,
+  accuracy_cm smallint not null,
+  speed_cmps smallint,
   heading_deg real,
   primary key (trip_key, seq)
 );

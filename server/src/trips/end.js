@@ -37,8 +37,8 @@ const endingOf = (trip, user, body, now) =>
     : {
         ...body,
         endedBy: body.automatic ? 'phone' : 'driver',
-        // A clock that was set back must not keep a trip from ending.
-        endedAt: Math.max(body.endedAt, trip.startedAt),
+        // A clock that was set back must not end a trip before what it has recorded.
+        endedAt: Math.max(body.endedAt, trip.lastPointAt ?? trip.startedAt),
       };
 
 /** Ends a trip. The first ending stands, and only the driver's own tap can board anyone. */

@@ -36,6 +36,7 @@ export const mark = z.object({
 
 export const end = z.object({
   endedAt: instant,
+  sentAt: instant.nullish(),
   seatsChecked: z.boolean().nullish(),
   automatic: z.boolean().nullish(),
 });

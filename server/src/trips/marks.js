@@ -53,9 +53,17 @@ export const markStudent = async (services, { user, params, body }) => {
 };
 
 /**
- * Carries a director's "absent today", or its withdrawal, to the student's running trips. It changes
- * only a student who is still expected, and withdraws only a director's own mark.
+ * "Absent today" says nothing of what happened at a stop. So it changes only a student who is still
+ * expected, and withdrawing it never boards a child whose stop the bus has already served.
  */
+const absenceApplies = ({ plan, progress }, mark) => {
+  const { status, markedBy } = progress.boardings[mark.studentId];
+  if (mark.status === 'absent') return status === 'expected';
+  const [change] = applyMark(plan, progress, { ...mark, by: 'director' }).changes;
+  return status === 'absent' && markedBy === 'director' && change.status === 'expected';
+};
+
+/** Carries a director's "absent today", or its withdrawal, to the student's running trips. */
 export const setAbsentOnRunningTrips = async (services, user, studentId, absent) => {
   const { rows } = await services.pool.query(
     `select t.id from trips t join boardings b on b.trip_key = t.key
@@ -64,13 +72,9 @@ export const setAbsentOnRunningTrips = async (services, user, studentId, absent)
   );
   for (const { id } of rows) {
     await changeTrip(services, id, (trip, client) => {
-      const { status, markedBy } = trip.progress.boardings[studentId];
-      const applies = absent
-        ? status === 'expected'
-        : status === 'absent' && markedBy === 'director';
       const at = services.clock.now();
       const mark = { id: randomUUID(), studentId, status: absent ? 'absent' : 'expected', at };
-      return applies ? takeMark(client, trip, user, mark, at) : null;
+      return absenceApplies(trip, mark) ? takeMark(client, trip, user, mark, at) : null;
     });
   }
 };

@@ -58,8 +58,9 @@ export const listPoints = async ({ pool }, { user, params, query }) => {
   );
   const trip = ownTrip(user, trips[0]);
   const { rows } = await pool.query(
-    `select seq, lat, lng, accuracy_m as "accuracyM", speed_mps as "speedMps",
-       heading_deg as "headingDeg", epoch_ms(recorded_at) as "recordedAt"
+    `select seq, lat, lng, accuracy_cm / 100::float8 as "accuracyM",
+       speed_cmps / 100::float8 as "speedMps", heading_deg as "headingDeg",
+       epoch_ms(recorded_at) as "recordedAt"
      from points where trip_key = $1 and seq > $2 order by seq limit $3`,
     [trip.key, query.after, query.limit]
   );

@@ -23,8 +23,8 @@ const TRACKS_AND_POINTS = `
     returning k.trip_key
   ),
   stored_points as (
-    insert into points (trip_key, seq, recorded_at, lat, lng, accuracy_m, speed_mps, heading_deg)
-    select trip_key, seq, from_epoch_ms(at), lat, lng, accuracy_m, speed_mps, heading_deg
+    insert into points (trip_key, seq, recorded_at, lat, lng, accuracy_cm, speed_cmps, heading_deg)
+    select trip_key, seq, from_epoch_ms(at), lat, lng, accuracy_m * 100, speed_mps * 100, heading_deg
     from (
       select unnest($2::int[]), unnest($3::int[]), unnest($4::float8[]), unnest($5::float8[]),
         unnest($6::float8[]), unnest($7::real[]), unnest($8::real[]), unnest($9::real[])

@@ -78,6 +78,22 @@ export const createBus = (site, { director, driver, route, students }, clockAhea
       const riders = students.map((student) => trip.progress.boardings[student.id]?.status);
       return { trip, riders, stops: trip.stops.map(({ status }) => status) };
     },
+    /** The kinds of notice about the i-th student that have gone out or are on their way. */
+    async told(i) {
+      const notices = await director.get(`${path}/notifications`);
+      return notices
+        .filter(({ studentId }) => studentId === students[i].id)
+        .filter(({ state }) => state !== 'expired' && state !== 'cancelled')
+        .map(({ kind }) => kind);
+    },
+    /** The trip's open alerts, each as its kind and then its students' places in `students`. */
+    async alerts() {
+      const placeOf = (student) => students.findIndex((each) => each.id === student.id);
+      return (await director.get('/alerts'))
+        .filter(({ tripId }) => tripId === id)
+        .map((alert) => [alert.kind, ...alert.students.map(placeOf).sort()])
+        .sort();
+    },
   });
 };
 
