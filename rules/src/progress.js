@@ -47,8 +47,9 @@ export const startProgress = (plan) => ({
   boardings: Object.fromEntries(plan.students.map(({ id }) => [id, EXPECTED])),
 });
 
-/** Takes the trip's next point, `{lat, lng, accuracyM, speedMps, headingDeg, at}`. */
-export const applyPoint = (plan, progress, point) => detect(followPoint, plan, progress, point);
+/** Takes the trip's next point (see `toPoint`). A late one is history, and causes nothing. */
+export const applyPoint = (plan, progress, point) =>
+  point.late ? record(progress, [], []) : detect(followPoint, plan, progress, point);
 
 /** Ends the trip, `{at, byDriver}`. Only the driver's own End Trip serves the stop at hand. */
 export const applyEnd = (plan, progress, end) => detect(endTrack, plan, progress, end);

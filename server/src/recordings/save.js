@@ -74,4 +74,5 @@ export const discardRecording = ({ pool }, { user, params }) =>
     const trip = await lockRecordingTrip(client, user, params.id);
     if (trip.saved) throw conflict('recording_saved', 'This recording has been saved already.');
     await erasePoints(client, trip.key);
+    return { id: trip.id };
   });

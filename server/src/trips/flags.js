@@ -16,4 +16,5 @@ export const reportPermission = async ({ pool, relay }, { user, params, body }) 
   );
   if (rows.length === 0) throw notFound('trip');
   relay.publish('trip', { academyId: user.academyId, tripId: rows[0].id });
+  return rows[0];
 };

@@ -22,8 +22,8 @@ export const followPoints = (trip, { points, sentAt }, now) => {
   const step = { before: trip, after: trip, points };
   if (fresh.length === 0) return step;
 
-  const { seq, at } = fresh.at(-1);
-  const after = { ...trip, highestSeq: seq, lastPointAt: at };
+  const at = fresh.findLast(({ late }) => !late)?.at ?? trip.lastPointAt;
+  const after = { ...trip, highestSeq: fresh.at(-1).seq, lastPointAt: at };
   if (trip.state !== 'active') return { ...step, after };
 
   const { plan } = trip;

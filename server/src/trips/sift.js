@@ -1,4 +1,4 @@
-import { knownHeading, knownSpeed } from '@majung/rules/fix';
+import { toPoint } from '@majung/rules/fix';
 import { WORST_ACCURACY_M } from '@majung/rules/limits';
 import * as z from 'zod';
 
@@ -15,9 +15,6 @@ const within = (value, least, most) => typeof value === 'number' && value >= lea
 
 const readTime = (text) =>
   typeof text === 'string' && ISO_TIME.test(text) ? Date.parse(text) : NaN;
-
-// No phone measures finer, and a number too small for a `real` column would fail its statement.
-const hundredths = (value) => value && Math.round(value * 100) / 100;
 
 /** What a batch says of its phone's clock: the time now, and the latest that a fix can be dated. */
 const readClock = (trip, batch, now) => {
@@ -64,15 +61,7 @@ export const siftBatch = (trip, batch, now) => {
       rejected.push({ seq: typeof point?.seq === 'number' ? point.seq : null, reason });
       continue;
     }
-    good.push({
-      seq: point.seq,
-      at,
-      lat: point.lat,
-      lng: point.lng,
-      accuracyM: hundredths(point.accuracyM),
-      speedMps: hundredths(knownSpeed(point.speedMps)),
-      headingDeg: hundredths(knownHeading(point.headingDeg)),
-    });
+    good.push(toPoint(point, point.seq, at));
   }
   good.sort((a, b) => a.seq - b.seq);
   return {
