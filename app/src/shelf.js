@@ -3,8 +3,12 @@ import { Refusal } from './api/failure.js';
 // The format's version. A release that changes a stored shape migrates these keys to a new prefix.
 const PREFIX = 'v1/';
 
-const orRefuse = (promise) =>
-  promise.catch((cause) => {
+const TRIES = 3;
+
+// A busy database fails now and then. The next try follows at once, since timers may be frozen.
+const insist = (use, tries = TRIES) =>
+  use().catch((cause) => {
+    if (tries > 1) return insist(use, tries - 1);
     throw new Refusal('storage_failed', { cause });
   });
 
@@ -25,13 +29,16 @@ export const openShelf = (storage, folder) => {
   const keyOf = (name) => `${PREFIX}${folder}/${name}`;
   const root = keyOf('');
   return {
-    read: async (name) => parse(await orRefuse(storage.getItem(keyOf(name)))),
-    write: (name, value) => orRefuse(storage.setItem(keyOf(name), JSON.stringify(value))),
+    read: async (name) => parse(await insist(() => storage.getItem(keyOf(name)))),
+    write(name, value) {
+      const text = JSON.stringify(value);
+      return insist(() => storage.setItem(keyOf(name), text));
+    },
     async remove(names) {
-      if (names.length > 0) await orRefuse(storage.multiRemove(names.map(keyOf)));
+      if (names.length > 0) await insist(() => storage.multiRemove(names.map(keyOf)));
     },
     async names() {
-      const keys = await orRefuse(storage.getAllKeys());
+      const keys = await insist(() => storage.getAllKeys());
       return keys.filter((key) => key.startsWith(root)).map((key) => key.slice(root.length));
     },
   };

@@ -12,6 +12,7 @@ export const UPLOAD_EVERY_MS = 10 * SECOND;
 export const QUEUE_MAX_POINTS = 5000;
 export const BATCH_MAX_POINTS = 5000;
 export const SILENCE_MS = 3 * MINUTE;
+export const FINISHED_END_MS = 30 * MINUTE;
 export const ABANDON_AFTER_MS = 6 * HOUR;
 
 // Stops and boarding

@@ -41,11 +41,14 @@ const detect = (step, plan, progress, input) => {
   return record({ track, boardings: progress.boardings }, events, entries);
 };
 
-/** The progress of a trip that has just started. */
-export const startProgress = (plan) => ({
-  track: NEW_TRACK,
-  boardings: Object.fromEntries(plan.students.map(({ id }) => [id, EXPECTED])),
-});
+const marked = ({ status, by, at }) => ({ status, source: 'driver', markedBy: by, at });
+
+/** The progress of a trip that starts `at`, with the students whom the director has called absent. */
+export const startProgress = (plan, absentIds = [], at = null) => {
+  const absent = marked({ status: 'absent', by: 'director', at });
+  const entries = plan.students.map(({ id }) => [id, absentIds.includes(id) ? absent : EXPECTED]);
+  return { track: NEW_TRACK, boardings: Object.fromEntries(entries) };
+};
 
 /** Takes the trip's next point (see `toPoint`). A late one is history, and causes nothing. */
 export const applyPoint = (plan, progress, point) =>
@@ -71,7 +74,7 @@ export const applyMark = (plan, progress, mark) => {
   const after =
     mark.status === 'expected'
       ? automaticBoarding(plan.direction, servedAt(progress.track, stopIndex))
-      : { status: mark.status, source: 'driver', markedBy: mark.by, at: mark.at };
+      : marked(mark);
   return after.status === before.status ? unchanged : record(progress, [], [[student, after]]);
 };
 

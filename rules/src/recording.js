@@ -2,6 +2,7 @@
 
 import simplify from 'simplify-js';
 
+import { NO_SIGNAL, sift } from './detector/signal.js';
 import { distanceM, flatMetres } from './geo.js';
 import { PATH_TOLERANCE_M, RECORDING_MIN_M, RECORDING_MIN_STOPS, STOP_MATCH_M } from './limits.js';
 
@@ -17,6 +18,20 @@ export const simplifyPath = (places) => {
   const points = places.map((place) => ({ ...project(place), place }));
   // The library's faster mode simplifies twice, and the two errors add up.
   return simplify(points, PATH_TOLERANCE_M, true).map(({ place }) => place);
+};
+
+/** The simplified path of a recording's points, without those that no bus can have been at. */
+export const pathOfPoints = (points) => {
+  let signal = NO_SIGNAL;
+  let places = [];
+  for (const point of [...points].sort((a, b) => a.at - b.at)) {
+    const sifted = sift(signal, point);
+    // The few fixes that a receiver opens with can be from somewhere else altogether.
+    if (sifted.fixes[0]?.isFirst && places.length <= signal.believed) places = [];
+    places.push(...sifted.fixes);
+    signal = sifted.signal;
+  }
+  return simplifyPath(places);
 };
 
 /** Why a recording cannot be saved: any of `path_too_short` and `too_few_stops`. */

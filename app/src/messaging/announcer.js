@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { sayWhileDriving } from './sayWhileDriving.js';
+import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 import { ignore } from '../promises.js';
 import { openShelf } from '../shelf.js';
 

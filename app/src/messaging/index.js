@@ -1,7 +1,7 @@
 import { createAnnouncer } from './announcer.js';
 import { createConversations } from './conversations.js';
 import { createOutbox } from './outbox.js';
-import { sayWhileDriving } from './sayWhileDriving.js';
+import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 import { createSocket } from '../api/socket.js';
 import { NO_PUSH } from '../device/pushChannel.js';
 import { ignore } from '../promises.js';

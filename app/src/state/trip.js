@@ -37,6 +37,12 @@ export const useLink = hookFor('link');
 /** How many points wait for upload. It changes with every point. */
 export const useQueued = hookFor('queued');
 
+/** Whether anything at all has yet to reach the server. */
+export const useWaiting = hookFor('waiting');
+
+/** Whether the phone's storage is refusing the trip, which then lives in memory only. */
+export const useUnsaved = hookFor('unsaved');
+
 /** Why the driver is reminded to end the trip, or null. */
 export const useReminder = hookFor('reminder');
 

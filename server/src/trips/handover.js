@@ -1,4 +1,5 @@
 import { changeTrip } from './change.js';
+import { phoneTime } from './clocks.js';
 import { LAST_SEQ } from './inputs.js';
 import { ownTrip } from './read.js';
 import { showTrip } from './view.js';
@@ -31,5 +32,7 @@ export const continueTrip = async (services, { user, params }) => {
     return { before: trip, after: { ...trip, firstSeq }, fromElsewhere: true };
   });
   // Of two phones that ask at once, each must get its own.
-  return { ...(await showTrip(services, user, params.id)), firstSeq: after.firstSeq };
+  const { firstSeq } = after;
+  const tripTime = new Date(phoneTime(after, services.clock.now()));
+  return { ...(await showTrip(services, user, params.id)), firstSeq, tripTime };
 };

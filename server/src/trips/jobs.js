@@ -1,4 +1,4 @@
-import { ABANDON_AFTER_MS } from '@majung/rules/limits';
+import { ABANDON_AFTER_MS, FINISHED_END_MS } from '@majung/rules/limits';
 
 import { changeTrip } from './change.js';
 import { abandonTrip } from './end.js';
@@ -7,7 +7,6 @@ import { TRIPS } from './read.js';
 import { transaction } from '../db/transaction.js';
 
 const MINUTE_MS = 60_000;
-const FINISHED_END_MS = 30 * MINUTE_MS;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 // A run is kept short, since stopping the server waits for it. The next one takes the rest.
 const TRIPS_PER_RUN = 1000;

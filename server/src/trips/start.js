@@ -1,6 +1,6 @@
 import { dayIn } from '@majung/rules/day';
 import { ABANDON_AFTER_MS } from '@majung/rules/limits';
-import { applyMark, startProgress } from '@majung/rules/progress';
+import { startProgress } from '@majung/rules/progress';
 
 import { abandonTrip } from './end.js';
 import { readPlan } from './plan.js';
@@ -44,11 +44,7 @@ const insertTrip = async (client, driver, start, now) => {
   ]);
   const day = dayIn(rows[0].timezone, startedAt - aheadMs);
   const { plan, absent } = await readPlan(client, driver, start, day);
-  const absence = { status: 'absent', at: startedAt, by: 'director' };
-  const { track, boardings } = absent.reduce(
-    (progress, studentId) => applyMark(plan, progress, { ...absence, studentId }).progress,
-    startProgress(plan)
-  );
+  const { track, boardings } = startProgress(plan, absent, startedAt);
   const riders = plan.students.map((student) => ({ ...student, ...boardings[student.id] }));
   const { rowCount } = await client.query(INSERT_TRIP, [
     ...[id, driver.academyId, driver.id, routeId, kind, day, plan, startedAt],

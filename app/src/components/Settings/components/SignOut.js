@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAction } from '../../../state/action.js';
 import { useCore } from '../../../state/core.js';
 import { useT } from '../../../state/language.js';
-import { useQueued, useTrip } from '../../../state/trip.js';
+import { useTrip, useWaiting } from '../../../state/trip.js';
 import Banner from '../../Shared/Banner.js';
 import Button from '../../Shared/Button.js';
 import Dialog from '../../Shared/Dialog.js';
@@ -14,7 +14,7 @@ import Text from '../../Shared/Text.js';
 const SignOut = () => {
   const t = useT();
   const isDriving = useTrip()?.state === 'active';
-  const queued = useQueued();
+  const isWaiting = useWaiting();
   const signOut = useAction(useCore().session.signOut);
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
@@ -49,7 +49,7 @@ const SignOut = () => {
           </>
         }>
         <Text tone="muted">{t('settings.signOutDetail')}</Text>
-        {queued > 0 && <Banner tone="warn" icon="cloud-upload" text={t('settings.unsent')} />}
+        {isWaiting && <Banner tone="warn" icon="cloud-upload" text={t('settings.unsent')} />}
         <Failure error={signOut.error} />
       </Dialog>
     </>
