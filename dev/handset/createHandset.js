@@ -1,19 +1,18 @@
 import { createAutopilot } from './autopilot.js';
 import { createCore } from '../../app/src/core.js';
 import { createStore } from '../../app/src/store.js';
-import DrawnMap from '../demo/DrawnMap.js';
 import { ROUTES } from '../demo/academy.js';
 import { createLocalPush } from '../localPush.js';
 import { createPhone } from '../phone/createPhone.js';
 
 /** A stand-in phone with the app installed. `store.shown` is the core whose screen is up, if any. */
-export const createHandset = (options) => {
-  const phone = createPhone({ ...options, at: ROUTES.pickup.road[0] });
+export const createHandset = ({ Map, ...options }) => {
+  const phone = createPhone({ at: ROUTES.pickup.road[0], ...options });
   const store = createStore({ shown: null, launches: 0 });
 
   const startProcess = () => {
     const services = phone.boot();
-    handset.core = createCore({ ...services, Map: DrawnMap, push: createLocalPush(services) });
+    handset.core = createCore({ ...services, Map, push: createLocalPush(services) });
     services.location.defineTask(handset.core.trips.onFixes);
   };
   phone.onRelaunch(startProcess);

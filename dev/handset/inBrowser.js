@@ -4,9 +4,11 @@ import { useSyncExternalStore } from 'react';
 
 import { createHandset } from './createHandset.js';
 import App from '../../app/App.js';
+import DrawnMap from '../demo/DrawnMap.js';
 
 const asked = new URLSearchParams(window.location.search);
 const handset = createHandset({
+  Map: DrawnMap,
   apiUrl: window.location.origin,
   language: asked.get('language') ?? 'ko',
   startAt: Number(asked.get('startAt') ?? Date.now()),

@@ -42,11 +42,13 @@ export const createPhone = ({
     faults: device.faults,
     /**
      * Every fix made: `{fix, trueAt, cached, fate}`, and once it has reached the task `run`,
-     * `deliveredAt` and `writes` (how many writes succeeded during that run). Its fate is `waiting`,
+     * `deliveredAt` and `writesBefore` (the phone's writes until then). Its fate is `waiting`,
      * `dropped` (never delivered), `running`, `handled`, `threw` or `killed` (in mid-run).
      */
     record: device.record,
-    /** Every request tried: `{at, method, url, fault}`. */
+    /** Every death of the app: `{at, writesBefore}`. */
+    deaths: device.deaths,
+    /** Every request tried: `{at, method, url, data, fault}`. */
     requests: device.requests,
     /** Whatever the location task has thrown. */
     taskErrors: device.taskErrors,

@@ -14,9 +14,9 @@ export const createDelivery = (device) => {
 
   const run = async (entries, error) => {
     const { life, writes } = device;
-    const job = { run: ++count, deliveredAt: time.now() };
+    const job = { run: ++count, deliveredAt: time.now(), writesBefore: writes };
     const note = (facts) => entries.forEach((entry) => Object.assign(entry, facts));
-    const finish = (fate) => runs.delete(job) && note({ fate, writes: device.writes - writes });
+    const finish = (fate) => runs.delete(job) && note({ fate });
     runs.add(job);
     note({ ...job, fate: 'running' });
     const forget = life.onEnd(() => finish('killed'));

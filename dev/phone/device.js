@@ -47,6 +47,7 @@ export const createDevice = ({ at, language, startAt, ...handedIn }) => {
     launchTaps: [],
 
     record: [],
+    deaths: [],
     requests: [],
     taskErrors: [],
     writes: 0,
@@ -63,6 +64,7 @@ export const createDevice = ({ at, language, startAt, ...handedIn }) => {
     kill() {
       const { life, tracker, relaunched } = device;
       if (!life?.alive) return;
+      device.deaths.push({ at: device.time.now(), writesBefore: device.writes });
       life.end();
       tracker.halt();
       device.time.after(RELAUNCH_MS, () => {

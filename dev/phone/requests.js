@@ -34,7 +34,8 @@ export const createAdapter = ({ faults, requests, settings, time }, life) => {
   return life.calls({
     adapter(config) {
       const fault = settings.airplane ? 'loseRequest' : Object.keys(mishaps).find(faults.strikes);
-      requests.push({ at: time.now(), method: config.method, url: config.url, fault });
+      const { method, url, data } = config;
+      requests.push({ at: time.now(), method, url, data, fault });
       return (mishaps[fault] ?? reachServer)(config);
     },
   }).adapter;

@@ -151,7 +151,8 @@ test('an app that dies between two writes keeps the first, and is relaunched uns
   assert.deepEqual(await next.storage.getAllKeys(), ['first']);
   assert.equal(next.lifecycle.isForeground(), false);
   const [cutShort, afterwards] = phone.record;
-  assert.deepEqual([cutShort.fate, cutShort.writes, afterwards.fate], ['killed', 1, 'handled']);
+  const writes = phone.deaths.at(-1).writesBefore - cutShort.writesBefore;
+  assert.deepEqual([cutShort.fate, writes, afterwards.fate], ['killed', 1, 'handled']);
 });
 
 test('a failed write changes nothing, and a failed read throws', async () => {
