@@ -1,5 +1,5 @@
 import { email, name } from '@majung/rules/academyInputs';
-import { phoneNumber } from '@majung/rules/inputs';
+import { phoneNumber, uuid } from '@majung/rules/inputs';
 import { InvalidArgumentError, program } from 'commander';
 
 import { createAcademy } from './src/academy/createAcademy.js';
@@ -84,6 +84,24 @@ program
     withServices(async (services, options) => {
       const { pin } = await resetDirectorPin(services, options.phone);
       print(options, { pin }, pinLine(pin));
+    })
+  );
+
+program
+  .command('import-roster')
+  .description('add students and guardians from a spreadsheet, all or nothing')
+  .argument(
+    '<file>',
+    'an .xlsx or .csv file with the columns 학생 이름, 보호자 연락처, 노선, 정류장'
+  )
+  .requiredOption('--academy <id>', 'as list-academies prints it', parsedBy(uuid))
+  .option('--sheet <name>', 'which sheet to read, if several hold a roster')
+  .option('--dry-run', 'check the file and report, but change nothing')
+  .action(
+    withServices(async (services, path, { academy, ...options }) => {
+      // Loaded here, so that the other commands start without the spreadsheet readers.
+      const { importRoster } = await import('./src/roster/importRoster.js');
+      console.log(await importRoster(services, { academyId: academy, path, ...options }));
     })
   );
 
