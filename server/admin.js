@@ -105,4 +105,7 @@ program
     })
   );
 
-await program.parseAsync().catch((error) => program.error(error.message));
+// Exiting before the write has finished would cut a long list of problems short in a pipe.
+await program
+  .parseAsync()
+  .catch(({ message }) => process.stderr.write(`${message}\n`, () => process.exit(1)));

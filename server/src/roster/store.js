@@ -15,10 +15,11 @@ export const readRoutes = async (client, academyId) => {
 export const readStudents = async (client, academyId) => {
   const { rows } = await client.query(
     `select id, name,
-       array(
-         select phone from guardianships join guardians g on g.id = guardian_id
-         where student_id = s.id and phone is not null order by phone
-       ) as phones,
+       -- Not a join: on the stale statistics that an import leaves, that scans all guardians each time.
+       array_remove(array(
+         select (select phone from guardians where id = guardian_id)
+         from guardianships where student_id = s.id order by 1
+       ), null) as phones,
        (select coalesce(json_object_agg(route_id, stop_id), '{}') from rides
         where student_id = s.id) as "stopIds"
      from students s where academy_id = $1 and removed_at is null`,
