@@ -6,9 +6,9 @@ const PREFIX = 'v1/';
 const TRIES = 3;
 
 // A busy database fails now and then. The next try follows at once, since timers may be frozen.
-const insist = (use, tries = TRIES) =>
-  use().catch((cause) => {
-    if (tries > 1) return insist(use, tries - 1);
+const insist = (attempt, tries = TRIES) =>
+  attempt().catch((cause) => {
+    if (tries > 1) return insist(attempt, tries - 1);
     throw new Refusal('storage_failed', { cause });
   });
 

@@ -29,6 +29,15 @@ export const openPhone = async (page, url, { language = 'en', ready, settings, s
     /** The topmost button whose spoken name holds `name`. */
     button: (name) => visible(page.getByRole('button', { name })).last(),
     tap: (name) => phone.button(name).click(),
+    /** Taps a button that asks first, and then says yes. */
+    async confirm(topic) {
+      const name = phone.t(`${topic}.label`);
+      await phone.tap(name);
+      await page.getByRole('dialog').getByRole('button', { name }).click();
+    },
+    back: () => phone.tap(new RegExp(`^${phone.t('common.back')}$`)),
+    /** Picks a radio button, a check box or a tab. */
+    choose: (role, name) => visible(page.getByRole(role, { name })).last().click(),
     fill: (label, text) =>
       visible(page.getByLabel(label, { exact: true }))
         .last()

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 import { ignore } from '../promises.js';
 import { openShelf } from '../shelf.js';
+import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 
 const REMEMBERED = 200;
 

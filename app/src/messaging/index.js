@@ -1,10 +1,10 @@
 import { createAnnouncer } from './announcer.js';
 import { createConversations } from './conversations.js';
 import { createOutbox } from './outbox.js';
-import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 import { createSocket } from '../api/socket.js';
 import { NO_PUSH } from '../device/pushChannel.js';
 import { ignore } from '../promises.js';
+import { sayWhileDriving } from '../trip/sayWhileDriving.js';
 
 /**
  * Messages and live updates, with no React. Nothing connects before `launch`, so a location task

@@ -1,7 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 
-/** One of the core's actions, for a button: `run(input)`, whether it is `busy`, and its `error`. */
+/**
+ * Something that a button does: `run(input, onDone)`, whether it is `busy`, and then its `error` or
+ * its `result`, until `reset`.
+ */
 export const useAction = (act) => {
-  const { mutate, isPending, error } = useMutation({ mutationFn: async (input) => act(input) });
-  return { run: mutate, busy: isPending, error };
+  const mutation = useMutation({ mutationFn: async (input) => act(input) });
+  return {
+    run: (input, onSuccess) => mutation.mutate(input, { onSuccess }),
+    busy: mutation.isPending,
+    error: mutation.error,
+    result: mutation.data,
+    reset: mutation.reset,
+  };
 };

@@ -10,7 +10,7 @@ const REFETCH_EVERY_MS = 1500;
 
 /** For each frame, whether it outdates the answer to `GET path`. */
 const OUTDATES = {
-  ready: () => true,
+  ready: (path) => path.startsWith('/'),
   'trip.updated': (path, { tripId }) => path === '/trips' || path.startsWith(`/trips/${tripId}`),
   'alert.new': (path) => path.startsWith('/alerts'),
   changed: (path, { what }) => path.startsWith(`/${what}`),

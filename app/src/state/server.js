@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useAction } from './action.js';
 import { useCore } from './core.js';
 
 const PAGE_SIZE = 50;
-const NO_ITEMS = [];
 
 const joinPages = ({ pages }) => pages.flat();
 
@@ -17,7 +17,7 @@ export const useServerData = (path, params, options) => {
   });
 };
 
-/** A paged list: `items` (also `data`) holds every page so far, and `loadMore` adds the next. */
+/** A paged list: `data` holds every page so far, and `loadMore` adds the next. */
 export const usePagedServerData = (path, params, options) => {
   const { api } = useCore();
   const limit = params?.limit ?? PAGE_SIZE;
@@ -33,17 +33,16 @@ export const usePagedServerData = (path, params, options) => {
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
   };
-  return { ...query, items: query.data ?? NO_ITEMS, loadMore };
+  return { ...query, loadMore };
 };
 
-/** A mutation that runs `act(api, input)`. Once it succeeds, what is on screen is fetched again. */
+/** An action (see `useAction`) that runs `act(api, input)`, then fetches what is on screen again. */
 export const useServerAction = (act) => {
   const { api } = useCore();
   const queries = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => act(api, input),
-    onSuccess: () => {
-      queries.invalidateQueries();
-    },
+  return useAction(async (input) => {
+    const { data } = await act(api, input);
+    queries.invalidateQueries();
+    return data;
   });
 };

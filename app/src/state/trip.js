@@ -1,5 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
+import { useNow } from './clock.js';
+import { useCore } from './core.js';
 import { field, mirror } from './mirror.js';
 
 const trips = mirror('trips', (core) => core.trips.store);
@@ -54,3 +56,9 @@ export const useOffer = hookFor('offer');
 
 /** What the server refused for good, until the driver has read it. */
 export const useProblems = hookFor('problems');
+
+/** The time on the trip's own clock, read again every second. */
+export const useTripTime = () => {
+  useNow(1000);
+  return useCore().trips.now();
+};

@@ -7,6 +7,12 @@ import { createStore } from '../store.js';
 export const mayTrack = ({ foreground, background, precise }) =>
   foreground === 'granted' && background === 'granted' && precise;
 
+/** Whether a trip can start now. */
+export const isReady = (state) => state.agreed && state.servicesOn && mayTrack(state);
+
+/** Whether location was refused, which only the system's settings can change. */
+export const isDenied = ({ foreground, background }) => [foreground, background].includes('denied');
+
 /** What a trip needs from the driver and the phone: the disclosure, permissions and settings. */
 export const createReadiness = ({ services, session }) => {
   const { battery, location, notifications } = services;

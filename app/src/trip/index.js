@@ -106,6 +106,8 @@ export const createTrips = (core) => {
     /** The location task. */
     onFixes,
     flush: uploader.flush,
+    /** The time on the trip that is shown. */
+    now: () => (shown() ? timeOf(shown()) : services.clock.now()),
     ...createServiceActions(core, parts),
     ...createRecordingActions(core, parts),
     ...handover,

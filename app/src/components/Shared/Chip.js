@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import Count from './Count.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
@@ -14,18 +13,12 @@ const Chip = ({ icon, label, spokenLabel, tone, count, ...rest }) => {
       <Text variant="label" tone={tone}>
         {label}
       </Text>
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="label" tone="surface" center>
-            {count}
-          </Text>
-        </View>
-      )}
+      <Count count={count} />
     </Touchable>
   );
 };
 
-const useStyles = makeStyles(({ colors, tones, space, size, radius, shadow }) => ({
+const useStyles = makeStyles(({ colors, space, size, radius, shadow }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,13 +30,6 @@ const useStyles = makeStyles(({ colors, tones, space, size, radius, shadow }) =>
     borderRadius: radius.xl,
     backgroundColor: colors.surface,
     ...shadow.raised,
-  },
-  count: {
-    minWidth: size.icon,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xxs,
-    borderRadius: radius.pill,
-    backgroundColor: tones.danger.ink,
   },
 }));
 

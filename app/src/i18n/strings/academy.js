@@ -22,8 +22,6 @@ export default {
       none: '아직 기사님이 없어요.\n등록하면 로그인에 쓸 비밀번호(PIN)가 나와요.',
       edit: '기사님 정보 수정',
       phoneHint: '기사님이 이 번호로 로그인해요.',
-      routes: '맡은 노선',
-      noRoutes: '아직 맡은 노선이 없어요.',
       status: {
         driving: '운행 중',
         active: '사용 중',
@@ -74,7 +72,6 @@ export default {
       noDriver: '담당 기사님을 골라 주세요.',
       nextTrip: '바꾼 내용은 다음 운행부터 적용돼요.',
       needsDriver: '기사님 변경 필요',
-      needsRecording: '경로 기록 필요',
       howToRecord:
         '아직 정류장이 없어요.\n기사님이 이 노선을 한 번 달리며 기록하면, 홈에서 승인할 수 있어요.',
       remove: {
@@ -95,8 +92,7 @@ export default {
     },
     student: {
       none: '아직 학생이 없어요.\n학생과 보호자를 등록하면 승하차 알림이 나가요.',
-      search: '이름으로 찾기',
-      clearSearch: '검색어 지우기',
+      search: '학생 이름으로 찾기',
       noMatch: '‘%{search}’ 학생을 찾지 못했어요.',
       edit: '학생 정보 수정',
       absent: '오늘 결석',
@@ -119,7 +115,6 @@ export default {
     },
     guardian: {
       title: '보호자',
-      numbered: '보호자 %{number}',
       none: '보호자 없음',
       noneNote: '알림을 받을 보호자가 없어요.',
       add: '보호자 추가',
@@ -169,8 +164,6 @@ export default {
       none: 'No drivers yet.\nAdd one to get the PIN that they sign in with.',
       edit: 'Edit driver',
       phoneHint: 'The driver signs in with this number.',
-      routes: 'Assigned routes',
-      noRoutes: 'No route is assigned yet.',
       status: {
         driving: 'Driving',
         active: 'Active',
@@ -221,7 +214,6 @@ export default {
       noDriver: 'Choose a driver.',
       nextTrip: 'Changes apply from the next trip.',
       needsDriver: 'Needs a driver',
-      needsRecording: 'Needs recording',
       howToRecord:
         'No stops yet.\nOnce the driver has recorded this route, approve it on the home screen.',
       remove: {
@@ -242,8 +234,7 @@ export default {
     },
     student: {
       none: 'No students yet.\nAdd them with their guardians, who then get the notices.',
-      search: 'Search by name',
-      clearSearch: 'Clear the search',
+      search: 'Find a student by name',
       noMatch: 'No student matches “%{search}”.',
       edit: 'Edit student',
       absent: 'Absent today',
@@ -266,7 +257,6 @@ export default {
     },
     guardian: {
       title: 'Guardians',
-      numbered: 'Guardian %{number}',
       none: 'No guardian',
       noneNote: 'Nobody gets this student’s notices.',
       add: 'Add a guardian',

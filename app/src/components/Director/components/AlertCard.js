@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import AlertActions from './AlertActions.js';
 import { useFormat, useT } from '../../../state/language.js';
-import { makeStyles } from '../../../styles/theme.js';
 import Card from '../../Shared/Card.js';
 import IconCircle from '../../Shared/IconCircle.js';
+import Inset from '../../Shared/Inset.js';
 import Row from '../../Shared/Row.js';
 import Text from '../../Shared/Text.js';
 
@@ -18,7 +17,6 @@ const LOOKS = {
 
 /** One alert: what happened to whom and where. It opens the trip. */
 const AlertCard = ({ alert }) => {
-  const styles = useStyles();
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,15 +37,11 @@ const AlertCard = ({ alert }) => {
         }
         onPress={() => navigation.navigate('DirectorTrip', { tripId })}
       />
-      <View style={styles.actions}>
+      <Inset tight>
         <AlertActions alert={alert} />
-      </View>
+      </Inset>
     </Card>
   );
 };
-
-const useStyles = makeStyles(({ space }) => ({
-  actions: { padding: space.lg, paddingTop: 0 },
-}));
 
 export default memo(AlertCard);

@@ -56,7 +56,7 @@ const ThreadCard = ({ thread, now }) => {
 };
 
 const useStyles = makeStyles(({ space }) => ({
-  card: { flexDirection: 'row', marginTop: space.sm },
+  card: { flexDirection: 'row' },
   words: { flex: 1, gap: space.xxs },
   top: { justifyContent: 'space-between', rowGap: 0 },
   latest: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },

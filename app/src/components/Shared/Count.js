@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { makeStyles } from '../../../styles/theme.js';
-import Text from '../../Shared/Text.js';
+import Text from './Text.js';
+import { makeStyles } from '../../styles/theme.js';
 
 /** A number on a red pill, or nothing when it is zero. */
 const Count = ({ count }) => {

@@ -1,0 +1,77 @@
+import { servedStatus } from '@majung/rules/boarding';
+import { useState } from 'react';
+
+import NoticeList from './NoticeList.js';
+import { useCorrection, useTripNotices } from '../../../state/director.js';
+import { useFormat, useT } from '../../../state/language.js';
+import Loaded from '../../Shared/Loaded.js';
+import Note from '../../Shared/Note.js';
+import SectionTitle from '../../Shared/SectionTitle.js';
+import StopTag from '../../Shared/StopTag.js';
+import MarkDialog from '../../Trip/MarkDialog.js';
+import StopList from '../../Trip/StopList.js';
+import StudentRow from '../../Trip/StudentRow.js';
+
+/** Each stop with its times, and each student with the last thing that their parents were told. */
+const TripRecord = ({ trip }) => {
+  const t = useT();
+  const format = useFormat();
+  const { plan, progress, stops, events } = trip;
+  const notices = useTripNotices(trip.id);
+  const [chosen, choose] = useState(null);
+  const correct = useCorrection(trip.id, chosen?.id);
+
+  const timesAt = (stop) =>
+    ['arrived', 'departed']
+      .map((type) => events.findLast((event) => event.stopId === stop.id && event.type === type))
+      .filter(Boolean)
+      .map(({ type, at }) => t(`director.at.${type}`, { time: format.time(at) }))
+      .join(' · ');
+  const noticesOf = ({ id }) => (notices.data ?? []).filter(({ studentId }) => studentId === id);
+  const lastWord = (student) => {
+    const last = noticesOf(student).at(-1);
+    return last && `${t(`director.notice.${last.kind}`)} · ${t(`director.delivery.${last.state}`)}`;
+  };
+  const boarding = progress.boardings[chosen?.id];
+
+  return (
+    <>
+      <StopList
+        plan={plan}
+        describe={(stop, i) => ({
+          detail: timesAt(stop),
+          right: <StopTag status={stops[i].status} />,
+        })}
+        renderStudent={(student) => (
+          <StudentRow
+            key={student.id}
+            student={student}
+            status={progress.boardings[student.id].status}
+            detail={lastWord(student)}
+            onOpen={() => choose(student)}
+          />
+        )}
+      />
+      {chosen && (
+        <MarkDialog
+          student={chosen}
+          status={boarding.status}
+          statuses={[
+            servedStatus(plan.direction),
+            'absent',
+            'not_boarded',
+            ...(boarding.markedBy ? ['expected'] : []),
+          ]}
+          action={correct}
+          onClose={() => choose(null)}>
+          <SectionTitle>{t('director.told')}</SectionTitle>
+          <Loaded query={notices}>{() => <NoticeList notices={noticesOf(chosen)} />}</Loaded>
+          <SectionTitle>{t('director.correct')}</SectionTitle>
+          <Note>{t('driving.correctionFollows')}</Note>
+        </MarkDialog>
+      )}
+    </>
+  );
+};
+
+export default TripRecord;

@@ -1,3 +1,0 @@
-import DirectorHome from './DirectorHome.js';
-
-export default { DirectorHome };

@@ -1,3 +1,0 @@
-import Thread from './Thread.js';
-
-export default { Thread };

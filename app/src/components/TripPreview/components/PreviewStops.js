@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { useAction } from '../../../state/action.js';
+import { useCore } from '../../../state/core.js';
+import { useT } from '../../../state/language.js';
+import { usePreviewMarks } from '../../../state/trip.js';
+import SectionTitle from '../../Shared/SectionTitle.js';
+import Text from '../../Shared/Text.js';
+import MarkDialog from '../../Trip/MarkDialog.js';
+import StopList from '../../Trip/StopList.js';
+import StudentRow from '../../Trip/StudentRow.js';
+
+const STATUSES = ['absent', 'not_boarded', 'expected'];
+
+/** The stops with their students, who can be marked off before Start. */
+const PreviewStops = ({ route }) => {
+  const t = useT();
+  const { trips } = useCore();
+  const marks = usePreviewMarks()[route.id];
+  const [chosen, choose] = useState(null);
+  const mark = useAction((status) => trips.markBeforeStart(route.id, chosen.id, status));
+  const statusOf = ({ id, absent }) => (absent ? 'absent' : (marks?.[id] ?? 'expected'));
+
+  return (
+    <>
+      {route.students.length > 0 && (
+        <SectionTitle inset>{t(`routes.markHint.${route.direction}`)}</SectionTitle>
+      )}
+      <StopList
+        plan={route}
+        renderStudent={(student) => (
+          <StudentRow
+            key={student.id}
+            student={student}
+            status={statusOf(student)}
+            onOpen={() => choose(student)}
+          />
+        )}
+      />
+      {chosen && (
+        <MarkDialog
+          student={chosen}
+          status={statusOf(chosen)}
+          statuses={chosen.absent ? [] : STATUSES}
+          action={mark}
+          onClose={() => choose(null)}>
+          {chosen.absent && <Text tone="muted">{t('driving.locked.director')}</Text>}
+        </MarkDialog>
+      )}
+    </>
+  );
+};
+
+export default PreviewStops;
