@@ -17,7 +17,7 @@ create table notices (
   status text,
   marked_by text,
   distance_m int,
-  -- The time that the text names, on the phone's clock.
+  -- The time that the text names, set right if the phone's clock was wrong.
   at timestamptz not null,
   -- On the server's clock: past this, the notice says that it is late.
   fresh_until timestamptz not null,

@@ -1,11 +1,6 @@
 import { NotSent } from './retries.js';
 
-const TIMEOUTS = {
-  dnsTimeout: 10_000,
-  connectionTimeout: 10_000,
-  greetingTimeout: 15_000,
-  socketTimeout: 20_000,
-};
+const TIMEOUT_MS = 20_000;
 
 // A connection that breaks later may have broken just after the server took the mail.
 const neverOpened = ({ code, syscall }) =>
@@ -20,19 +15,24 @@ const explain = (error) => {
 };
 
 /** The mail interface over SMTP. Each mail has its own connection, so none waits for another. */
-export const createSmtpMail = ({ url, from }) => {
+export const createSmtpMail = ({ url, from, timeoutMs = TIMEOUT_MS }) => {
   // Loaded here, so that a server without mail does not hold the library in memory.
-  const transport = import('nodemailer').then(({ createTransport }) =>
-    createTransport({ url, ...TIMEOUTS })
+  const opening = import('nodemailer').then(({ createTransport }) =>
+    createTransport({
+      url,
+      dnsTimeout: timeoutMs,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
+    })
   );
   const domain = from.match(/@([\w.-]+)/)?.[1] ?? 'localhost';
 
   return {
     async send({ id, to, subject, text }) {
+      const transport = await opening;
       try {
-        await (
-          await transport
-        ).sendMail({
+        await transport.sendMail({
           from,
           to: { address: to },
           subject,

@@ -22,7 +22,7 @@ export const composeNotice = (notice, now) => {
   const isLate = now > notice.freshUntil;
   const facts = {
     title: words.titles[notice.kind],
-    name: plain(notice.studentName) || words.nameless,
+    name: words.child(plain(notice.studentName)),
     stop: plain(notice.stopName),
     time: isLate ? formatMoment(notice.at, now, notice) : clockTimeIn(notice.timezone, +notice.at),
     distance: formatDistance(notice.distanceM, notice.language),

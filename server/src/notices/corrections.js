@@ -49,7 +49,7 @@ export const reviseNotices = async (client, { tripKey, change, ...context }) => 
     await setState(client, cancel, 'cancelled');
     await setState(client, resume, 'pending');
     if (!add) continue;
-    const item = boardingItem(context, { ...change, at: change.at ?? context.now }, add);
+    const item = boardingItem(context, change, add);
     await client.query(
       `with items (trip_key, item) as (values ($1::int, $2::jsonb)), ${noticeCtes('items')} select`,
       [tripKey, { ...item, guardian_id: guardianId }]

@@ -2,19 +2,27 @@ import { APPROACH_LIFE_MS, UNDO_WINDOW_MS } from '@majung/rules/limits';
 
 import { GIVE_UP_AFTER_MS } from '../channels/retries.js';
 
+// Within this, a text names the phone's own time, and so agrees with the trip's record. A phone
+// that is further out has a wrong clock, and only the age that it reports is believed.
+const CLOCKS_AGREE_MS = 60_000;
+
 const iso = (ms) => new Date(ms).toISOString();
 
-const noticeItem = ({ plan, now, ageOf }, { studentId, stopId, at }, holdMs = 0) => ({
-  student_id: studentId,
-  stop_id: stopId,
-  stop_name: plan.stops.find(({ id }) => id === stopId).name,
-  direction: plan.direction,
-  at: iso(at),
-  fresh_until: iso(now - Math.max(0, ageOf(at)) + holdMs + APPROACH_LIFE_MS),
-  state: 'pending',
-  due_at: iso(now + holdMs),
-  expires_at: iso(now + GIVE_UP_AFTER_MS),
-});
+const noticeItem = ({ plan, now, ageOf }, { studentId, stopId, at }, holdMs = 0) => {
+  // A student who is expected again has no time of their own.
+  const serverAt = at === null ? now : now - ageOf(at);
+  return {
+    student_id: studentId,
+    stop_id: stopId,
+    stop_name: plan.stops.find(({ id }) => id === stopId).name,
+    direction: plan.direction,
+    at: iso(Math.abs(at - serverAt) <= CLOCKS_AGREE_MS ? at : serverAt),
+    fresh_until: iso(serverAt + holdMs + APPROACH_LIFE_MS),
+    state: 'pending',
+    due_at: iso(now + holdMs),
+    expires_at: iso(now + GIVE_UP_AFTER_MS),
+  };
+};
 
 /** How long a notice of this kind waits, so that the driver can still undo its mark. */
 export const holdOf = (kind) => (kind === 'not_boarded' ? UNDO_WINDOW_MS : 0);

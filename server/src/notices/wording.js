@@ -2,7 +2,7 @@
 // whatever sound or script the name ends in. A mark's time is when it was made, and is worded so.
 
 const ko = {
-  nameless: '자녀',
+  child: (name) => (name ? `${name} 학생` : '자녀분'),
   run: { pickup: '등원', dropoff: '하원' },
   staff: { driver: '기사님', director: '원장님' },
   titles: {
@@ -12,27 +12,26 @@ const ko = {
     not_boarded: '미승차',
     correction: '정정',
   },
-  subject: ({ name, title }) => `${name} 학생 ${title} 안내`,
+  subject: ({ name, title }) => `${name} ${title} 안내`,
   approaching: ({ name, run, stop, distance, time }) =>
-    `${name} 학생의 ${run} 차량이 가고 있어요. ${time} 기준 ${stop}까지 약 ${distance} 남았어요.`,
+    `${name}의 ${run} 차량이 ${stop}까지 약 ${distance} 남았어요. (${time} 기준)`,
   automatic: ({ name, stop, time, dropoff }) =>
-    `${name} 학생이 ${time}에 ${stop}에서 ${dropoff ? '하차' : '승차'}했어요. ` +
-    '차량 위치에 따른 자동 알림이에요.',
-  served: ({ name, stop, dropoff }) =>
-    `${name} 학생이 ${stop}에서 ${dropoff ? '하차' : '승차'}했어요.`,
+    `${name}이 ${time}에 ${stop}에서 ${dropoff ? '하차' : '승차'}했어요. ` +
+    '차량 위치로 판단한 자동 알림이에요.',
+  served: ({ name, stop, dropoff }) => `${name}이 ${stop}에서 ${dropoff ? '하차' : '승차'}했어요.`,
   missing: ({ name, stop, dropoff }) =>
     dropoff
-      ? `${name} 학생이 ${stop}까지 가는 하원 차량에 타지 않았어요.`
-      : `${name} 학생이 ${stop}에서 차량에 타지 않았어요.`,
+      ? `${name}이 ${stop}까지 가는 하원 차량에 타지 않았어요.`
+      : `${name}이 ${stop}에서 차량에 타지 않았어요.`,
   confirmed: ({ staff, time }) => `${time}에 ${staff}이 확인했어요.`,
   unknown: ({ name, stop, time, dropoff }) =>
-    `${time} 기준 ${name} 학생의 ${stop} ${dropoff ? '하차' : '승차'} 여부는 아직 확인되지 않았어요.`,
+    `${time} 기준 ${name}의 ${stop} ${dropoff ? '하차' : '승차'} 여부는 아직 확인되지 않았어요.`,
   correction: '앞서 보내 드린 알림을 정정해요.',
-  late: '전송이 지연되어 늦게 알려 드려요.',
+  late: '알림이 늦어졌어요.',
 };
 
 const en = {
-  nameless: 'Your child',
+  child: (name) => name || 'Your child',
   run: { pickup: 'pickup', dropoff: 'drop-off' },
   staff: { driver: 'driver', director: 'director' },
   titles: {
@@ -44,7 +43,7 @@ const en = {
   },
   subject: ({ name, title }) => `${title}: ${name}`,
   approaching: ({ name, run, stop, distance, time }) =>
-    `${name}'s ${run} bus is on its way, about ${distance} from ${stop} at ${time}.`,
+    `${name}'s ${run} bus is about ${distance} from ${stop} (as of ${time}).`,
   automatic: ({ name, stop, time, dropoff }) =>
     `${name} ${dropoff ? 'got off' : 'boarded'} at ${stop} at ${time}. ` +
     "This is an automatic notice, based on the bus's position.",
@@ -55,7 +54,7 @@ const en = {
   unknown: ({ name, stop, time, dropoff }) =>
     `As of ${time}, we do not know whether ${name} ${dropoff ? 'got off' : 'boarded'} at ${stop}.`,
   correction: 'Correction to our earlier notice:',
-  late: 'This notice was delayed and reaches you late.',
+  late: 'This notice is late.',
 };
 
 /** The sentences of the notices, by language. */
