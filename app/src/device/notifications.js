@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
 // Android will not prompt until a channel exists. iOS has none, and ignores this.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: translate(system.language(), 'director.alertChannel'),
+    name: translate(system.language(), 'settings.notifications'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 
