@@ -14,6 +14,8 @@ const handset = createHandset({
   startAt: Number(asked.get('startAt') ?? Date.now()),
 });
 window.handset = handset;
+// Korean breaks between words, as the app asks of a phone.
+document.body.style.wordBreak = 'keep-all';
 
 const Display = () => {
   const { shown, launches } = useSyncExternalStore(handset.store.subscribe, handset.store.get);

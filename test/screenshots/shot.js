@@ -7,6 +7,8 @@ const MOST_TRIES = 8;
 
 /** Saves a picture of the page once it holds still, and returns what axe finds serious in it. */
 export const takeShot = async (page, path) => {
+  // A finger leaves no hover behind.
+  await page.mouse.move(0, 0);
   let last = Buffer.of();
   for (let tries = 0; tries < MOST_TRIES; tries += 1) {
     await page.waitForTimeout(SETTLE_MS);

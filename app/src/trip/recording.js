@@ -2,7 +2,7 @@ import { pathLengthM } from '@majung/rules/geo';
 import { ROUTE_MAX_STOPS } from '@majung/rules/limits';
 import { decodePath, encodePath } from '@majung/rules/path';
 import { startProgress } from '@majung/rules/progress';
-import { pathOfPoints, recordingFaults } from '@majung/rules/recording';
+import { matchStops, pathOfPoints, recordingFaults } from '@majung/rules/recording';
 
 import { countPoints, releasePoints } from './pointLog.js';
 import { newTrip } from './record.js';
@@ -42,7 +42,11 @@ export const createRecordingActions = (core, { begin, change, ledger, shown, tim
           ...{ direction: route?.direction ?? null, pathPolyline: null, stops: [], students: [] },
         };
         const start = { id: newId(), driverId, kind: 'recording', routeId: route?.id ?? null };
-        return newTrip({ ...start, plan, progress: startProgress(plan) }, clock.now());
+        const trip = newTrip({ ...start, plan, progress: startProgress(plan) }, clock.now());
+        return {
+          ...trip,
+          oldStops: route?.stops.map(({ name, lat, lng }) => ({ name, lat, lng })) ?? [],
+        };
       }),
 
     markStop: () =>
@@ -52,7 +56,9 @@ export const createRecordingActions = (core, { begin, change, ledger, shown, tim
         const number = trip.recordedStops.length + 1;
         if (number > ROUTE_MAX_STOPS) throw new Refusal('too_many_stops');
         const { lat, lng } = trip.lastFix;
-        const name = core.t('recording.stopName', { number });
+        // Parents know a stop by its name, so one that is recorded again keeps it.
+        const [old] = matchStops([{ lat, lng }], trip.oldStops);
+        const name = trip.oldStops[old]?.name ?? core.t('recording.stopName', { number });
         trip.recordedStops = [...trip.recordedStops, { id: newId(), name, lat, lng }];
       }),
     renameStop: (id, name) =>

@@ -21,7 +21,7 @@ export default async ({ demo, openPhone, shot }) => {
   await visit(demo.routes.pickup.name, 'academy-route');
   await visit(demo.routes.pickup.stops[0].name, 'academy-stop-form');
   await phone.back();
-  await visit(demo.routes.pickup.name, 'academy-route-form');
+  await visit(t('academy.route.edit'), 'academy-route-form');
   await phone.back();
   await phone.back();
 

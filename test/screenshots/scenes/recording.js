@@ -18,7 +18,7 @@ export default async ({ demo, openPhone, shot }) => {
   await phone.confirm('recording.stop');
   await phone.sees(t('recording.saveHint'));
   await shot(phone, 'recording-review');
-  await phone.tap(t('recording.stopName', { number: 1 }));
+  await phone.tap(pickup.stops[0].name);
   await shot(phone, 'recording-rename');
   await phone.tap(t('common.cancel'));
   await phone.tap(t('common.save'));

@@ -1,5 +1,6 @@
 import { readTrack } from '@majung/rules/progress';
 
+import TripAlerts from './components/TripAlerts.js';
 import TripHeading from './components/TripHeading.js';
 import TripOutcome from './components/TripOutcome.js';
 import TripRecord from './components/TripRecord.js';
@@ -70,6 +71,7 @@ const DirectorTrip = ({ navigation, route: { params } }) => {
       footer={
         isRunning && <Confirm danger icon="flag-checkered" topic="director.end" action={end} />
       }>
+      <TripAlerts tripId={trip.id} />
       {!isRunning && <TripOutcome trip={trip} />}
       <TripRecord trip={trip} />
     </MapScreen>

@@ -9,6 +9,7 @@ const NameSearch = (props) => {
   return (
     <Field
       label={t('academy.student.search')}
+      placeholder={t('academy.name')}
       inputMode="search"
       autoCorrect={false}
       maxLength={NAME_MAX_LENGTH}

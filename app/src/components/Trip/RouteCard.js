@@ -33,7 +33,12 @@ const RouteCard = ({ route, more = [], onPress, children }) => {
   );
   return (
     <Card flush onPress={onPress} style={styles.card}>
-      <Row chevron left={<RouteCircle number={number} />} title={name} detail={detail} />
+      <Row
+        chevron={Boolean(onPress)}
+        left={<RouteCircle number={number} />}
+        title={name}
+        detail={detail}
+      />
     </Card>
   );
 };

@@ -12,7 +12,7 @@ const StudentRow = ({ student, status, detail, onOpen, style }) => {
       title={student.name}
       detail={detail}
       right={<BoardingTag status={status} />}
-      label={`${student.name}, ${t(`common.boarding.${status}`)}`}
+      label={[student.name, detail, t(`common.boarding.${status}`)].filter(Boolean).join(', ')}
       onPress={onOpen}
       onLongPress={onOpen}
       style={style}

@@ -26,6 +26,7 @@ export default {
     role: { driver: '기사님', director: '원장님' },
     boarding: {
       expected: '예정',
+      unconfirmed: '미확인',
       boarded: '승차',
       alighted: '하차',
       absent: '결석',
@@ -66,6 +67,7 @@ export default {
     role: { driver: 'Driver', director: 'Director' },
     boarding: {
       expected: 'Expected',
+      unconfirmed: 'Unconfirmed',
       boarded: 'Boarded',
       alighted: 'Alighted',
       absent: 'Absent',

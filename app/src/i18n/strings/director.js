@@ -20,7 +20,7 @@ export default {
     noTripsHint: '기사님이 운행을 시작하면 여기에 보여요.',
     trip: '운행',
     next: '다음: %{name}',
-    updated: '%{ago} 위치',
+    updated: '%{ago} 수신',
     noPosition: '아직 위치 없음',
     flag: { silent: '위치 끊김', permission: '위치 권한 꺼짐' },
     flagged: {

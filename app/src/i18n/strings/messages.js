@@ -2,7 +2,7 @@ export default {
   ko: {
     title: '메시지',
     titleWithUnread: '메시지, 안 읽은 메시지 %{unread}개',
-    unread: '안 읽은 메시지 %{unread}개',
+    unread: '%{unread} 건 안 읽음',
     close: '메시지 닫기',
     from: { director: '원장님', driver: '%{name} 기사님', parent: '%{name} 보호자' },
     spoken: '원장님 메시지예요. %{text}',

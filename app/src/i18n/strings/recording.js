@@ -21,7 +21,6 @@ export default {
     },
     markStop: '여기가 정류장',
     stopName: '정류장 %{number}',
-    edit: '%{name} 수정',
     rename: '이름 바꾸기',
     removeStop: '이 정류장 지우기',
     stop: {
@@ -74,7 +73,6 @@ export default {
     marked: { zero: 'No stop marked yet', one: '1 stop marked', other: '%{count} stops marked' },
     markStop: 'Mark stop here',
     stopName: 'Stop %{number}',
-    edit: 'Edit %{name}',
     rename: 'Rename',
     removeStop: 'Remove this stop',
     stop: {

@@ -8,6 +8,7 @@ import Failure from '../../Shared/Failure.js';
 import Fetching from '../../Shared/Fetching.js';
 import Screen from '../../Shared/Screen.js';
 import CallButton from '../components/CallButton.js';
+import EditButton from '../components/EditButton.js';
 
 /** One driver's account: its state, a new PIN, lifting a lock, and deactivating it. */
 const Driver = ({ navigation, route: { params } }) => {
@@ -24,12 +25,11 @@ const Driver = ({ navigation, route: { params } }) => {
   const until = driver.pinLockedUntil ?? driver.pinExpiresAt;
   const warning = driving && <Banner tone="warn" text={t('academy.driver.drivingNow')} />;
   return (
-    <Screen back title={name}>
-      <DriverCard
-        driver={driver}
-        label={t('academy.driver.edit')}
-        onPress={() => navigation.navigate('DriverForm', { driver })}
-      />
+    <Screen
+      back
+      title={name}
+      right={<EditButton label={t('academy.driver.edit')} form="DriverForm" params={{ driver }} />}>
+      <DriverCard driver={driver} />
       {status !== 'active' && (
         <Banner
           tone={status === 'invited' ? 'info' : 'warn'}

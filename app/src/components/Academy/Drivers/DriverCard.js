@@ -15,13 +15,13 @@ const LOOKS = {
   deactivated: { icon: 'cancel', tone: 'neutral' },
 };
 
-const DriverCard = ({ driver, ...press }) => {
+const DriverCard = ({ driver, onPress }) => {
   const t = useT();
   const status = driver.driving && driver.status === 'active' ? 'driving' : driver.status;
   return (
-    <Card flush {...press}>
+    <Card flush onPress={onPress}>
       <Row
-        chevron
+        chevron={Boolean(onPress)}
         left={<IconCircle icon="steering" />}
         title={driver.displayName}
         detail={formatPhone(driver.phone)}

@@ -10,6 +10,7 @@ import Fetching from '../../Shared/Fetching.js';
 import Screen from '../../Shared/Screen.js';
 import PlanMap from '../../Trip/PlanMap.js';
 import StopRow from '../../Trip/StopRow.js';
+import EditButton from '../components/EditButton.js';
 
 /** One route, and its stops with who rides from each. */
 const Route = ({ navigation, route: { params } }) => {
@@ -25,8 +26,11 @@ const Route = ({ navigation, route: { params } }) => {
   };
 
   return (
-    <Screen back title={route.name}>
-      <ScheduledRoute route={route} onPress={() => navigation.navigate('RouteForm', { route })} />
+    <Screen
+      back
+      title={route.name}
+      right={<EditButton label={t('academy.route.edit')} form="RouteForm" params={{ route }} />}>
+      <ScheduledRoute route={route} />
       {route.stops.length === 0 ? (
         <EmptyState icon="map-marker-path" text={t('academy.route.howToRecord')} />
       ) : (

@@ -1,6 +1,5 @@
 import GuardianCard from './GuardianCard.js';
 import RideCard from './RideCard.js';
-import StudentCard from './StudentCard.js';
 import { useT } from '../../../state/language.js';
 import { useServerAction, useServerData } from '../../../state/server.js';
 import Banner from '../../Shared/Banner.js';
@@ -10,6 +9,7 @@ import Failure from '../../Shared/Failure.js';
 import Fetching from '../../Shared/Fetching.js';
 import Screen from '../../Shared/Screen.js';
 import SectionTitle from '../../Shared/SectionTitle.js';
+import EditButton from '../components/EditButton.js';
 
 /** One student: today's absence, their stops and their guardians. */
 const Student = ({ navigation, route: { params } }) => {
@@ -36,12 +36,13 @@ const Student = ({ navigation, route: { params } }) => {
   );
 
   return (
-    <Screen back title={name} footer={footer}>
-      <StudentCard
-        student={student}
-        label={t('academy.student.edit')}
-        onPress={() => navigation.navigate('StudentForm', { student })}
-      />
+    <Screen
+      back
+      title={name}
+      right={
+        <EditButton label={t('academy.student.edit')} form="StudentForm" params={{ student }} />
+      }
+      footer={footer}>
       {absent && <Banner text={t('academy.student.absentNote')} />}
       <SectionTitle>{t('academy.student.stops')}</SectionTitle>
       {rides.length === 0 && <Banner tone="warn" text={t('academy.student.noStopsNote')} />}

@@ -6,7 +6,7 @@ import Tag from '../../Shared/Tag.js';
 import { BOARDING_LOOKS } from '../../Shared/statusLooks.js';
 
 /** A student with their stops, and whatever keeps notices from going out. */
-const StudentCard = ({ student: { name, absent, rides, guardians }, ...press }) => {
+const StudentCard = ({ student: { name, absent, rides, guardians }, onPress }) => {
   const t = useT();
   const flag = [
     absent && { ...BOARDING_LOOKS.absent, label: t('academy.student.absent') },
@@ -14,7 +14,7 @@ const StudentCard = ({ student: { name, absent, rides, guardians }, ...press }) 
     !guardians.length && { icon: 'alert', tone: 'warn', label: t('academy.guardian.none') },
   ].find(Boolean);
   return (
-    <Card flush {...press}>
+    <Card flush onPress={onPress}>
       <Row
         chevron
         left={<IconCircle icon="account" />}

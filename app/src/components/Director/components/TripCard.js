@@ -37,8 +37,7 @@ const TripCard = ({ trip }) => {
     },
     !isRunning &&
       summary.unresolved > 0 && {
-        icon: 'account-question',
-        tone: 'warn',
+        ...BOARDING_LOOKS.unconfirmed,
         label: t('director.unresolved', { total: summary.unresolved }),
       },
     ...students.map(({ name, status }) => ({

@@ -8,6 +8,7 @@ import Loaded from '../../Shared/Loaded.js';
 import Note from '../../Shared/Note.js';
 import SectionTitle from '../../Shared/SectionTitle.js';
 import StopTag from '../../Shared/StopTag.js';
+import { shownStatus } from '../../Shared/statusLooks.js';
 import MarkDialog from '../../Trip/MarkDialog.js';
 import StopList from '../../Trip/StopList.js';
 import StudentRow from '../../Trip/StudentRow.js';
@@ -32,6 +33,10 @@ const TripRecord = ({ trip }) => {
     const last = noticesOf(student).at(-1);
     return last && `${t(`director.notice.${last.kind}`)} · ${t(`director.delivery.${last.state}`)}`;
   };
+  const statusOf = ({ id, stopId }) => {
+    const isSkipped = stops.find((stop) => stop.id === stopId).status === 'skipped';
+    return shownStatus(progress.boardings[id].status, isSkipped || trip.state !== 'active');
+  };
   const boarding = progress.boardings[chosen?.id];
 
   return (
@@ -46,7 +51,7 @@ const TripRecord = ({ trip }) => {
           <StudentRow
             key={student.id}
             student={student}
-            status={progress.boardings[student.id].status}
+            status={statusOf(student)}
             detail={lastWord(student)}
             onOpen={() => choose(student)}
           />
@@ -55,7 +60,7 @@ const TripRecord = ({ trip }) => {
       {chosen && (
         <MarkDialog
           student={chosen}
-          status={boarding.status}
+          status={statusOf(chosen)}
           statuses={[
             servedStatus(plan.direction),
             'absent',

@@ -25,7 +25,13 @@ const EndTripDialog = ({ plan, onClose }) => {
       <View>
         <Banner tone={tone} text={t(`driving.end.${topic}.${plan.direction}`)} />
         {students.map((student) => (
-          <Rider key={student.id} flush plan={plan} student={student} />
+          <Rider
+            key={student.id}
+            flush
+            isPast={student.stopId !== currentId}
+            plan={plan}
+            student={student}
+          />
         ))}
       </View>
     );

@@ -7,22 +7,22 @@ import { useTripTime } from '../../../state/trip.js';
 import Text from '../../Shared/Text.js';
 import MarkDialog from '../../Trip/MarkDialog.js';
 
-const RiderDialog = ({ plan, student, boarding, onClose }) => {
+const RiderDialog = ({ plan, student, boarding, status, onClose }) => {
   const t = useT();
   const { trips } = useCore();
-  const mark = useAction((status) => trips.mark(student.id, status));
+  const mark = useAction((choice) => trips.mark(student.id, choice));
   const isAllowed = canMark(boarding, useTripTime());
   const statuses = ['absent', 'not_boarded', servedStatus(plan.direction)];
   if (boarding.markedBy) statuses.push('expected');
   return (
     <MarkDialog
       student={student}
-      status={boarding.status}
+      status={status}
       statuses={isAllowed ? statuses : []}
       action={mark}
       onClose={onClose}>
       {!isAllowed && <Text tone="muted">{t(`driving.locked.${boarding.markedBy}`)}</Text>}
-      {isAllowed && boarding.status === servedStatus(plan.direction) && (
+      {isAllowed && status === servedStatus(plan.direction) && (
         <Text tone="muted">{t('driving.correctionFollows')}</Text>
       )}
     </MarkDialog>

@@ -14,7 +14,10 @@ const TripStops = ({ plan }) => {
   const [currentId, nextId] = [useCurrentStopId(), useNextStopId()];
   const atHandId = currentId ?? nextId;
   const atHand = plan.students.filter(({ stopId }) => stopId === atHandId);
-  const rider = (student) => <Rider key={student.id} plan={plan} student={student} />;
+  const isSkipped = ({ stopId }) => statuses.find(({ id }) => id === stopId)?.status === 'skipped';
+  const rider = (student) => (
+    <Rider key={student.id} isPast={isSkipped(student)} plan={plan} student={student} />
+  );
 
   return (
     <>

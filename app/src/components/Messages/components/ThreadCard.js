@@ -23,9 +23,10 @@ const ThreadCard = ({ thread, now }) => {
   const navigation = useNavigation();
   const { id, kind, unread, lastText, lastFromDirector, lastMessageAt } = thread;
   const title = t(`messages.from.${kind}`, { name: thread.title });
-  const latest = lastFromDirector ? t('messages.mine', { text: lastText }) : lastText;
+  const text = lastText?.replace(/\s+/g, ' ') ?? t('messages.none');
+  const latest = lastFromDirector ? t('messages.mine', { text }) : text;
   const ago = lastMessageAt && format.ago(lastMessageAt, now);
-  const spoken = [title, unread && t('messages.unread', { unread }), latest, ago];
+  const spoken = [title, ago, latest, unread && t('messages.unread', { unread })];
 
   return (
     <Card
@@ -46,7 +47,7 @@ const ThreadCard = ({ thread, now }) => {
             tone={unread ? 'ink' : 'muted'}
             numberOfLines={2}
             style={styles.words}>
-            {latest?.replace(/\s+/g, ' ') ?? t('messages.none')}
+            {latest}
           </Text>
           <Count count={unread} />
         </View>

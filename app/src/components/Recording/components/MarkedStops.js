@@ -17,7 +17,6 @@ const MarkedStops = ({ stops, newestFirst }) => {
       number={i + 1}
       title={stop.name}
       right={<Icon name="pencil" tone="muted" />}
-      label={t('recording.edit', { name: stop.name })}
       onPress={() => choose(stop)}
     />
   ));

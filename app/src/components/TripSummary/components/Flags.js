@@ -33,7 +33,7 @@ const Flags = ({ plan }) => {
         <Card key={id} flush>
           <StopRow number={number} title={name} right={<StopTag status={status} />} />
           {students.map((student) => (
-            <Rider key={student.id} plan={plan} student={student} />
+            <Rider key={student.id} isPast plan={plan} student={student} />
           ))}
         </Card>
       ))}
