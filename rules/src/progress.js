@@ -7,10 +7,11 @@
 // that it caused. Times are epoch milliseconds.
 
 import { EXPECTED, automaticBoarding, refusalOf } from './boarding.js';
+import { pathOf } from './detector/road.js';
 import { NEW_TRACK, endTrack, followPoint, readTrack, servedAt } from './detector/track.js';
 
 export { canMark, canUndo, servedStatus } from './boarding.js';
-export { readTrack, withoutPlaces } from './detector/track.js';
+export { positionOf, readTrack, withoutPlaces } from './detector/track.js';
 
 /** Writes `[student, boarding]` pairs. With none, `boardings` stays the same object. */
 const record = (progress, events, entries) => {
@@ -32,7 +33,8 @@ const detect = (step, plan, progress, input) => {
   const waitingAt = (stopId) =>
     unresolvedStudents(plan, progress).filter((student) => student.stopId === stopId);
   const isAwaited = (stop) => waitingAt(stop.id).length > 0;
-  const { track, events } = step({ plan, track: progress.track, isAwaited }, input);
+  const scene = { plan, track: progress.track, isAwaited, pathLeads: pathOf(plan) };
+  const { track, events } = step(scene, input);
   const entries = events
     .filter(({ type }) => type === 'departed')
     .flatMap(({ stopId, at }) =>
@@ -53,6 +55,27 @@ export const startProgress = (plan, absentIds = [], at = null) => {
 /** Takes the trip's next point (see `toPoint`). A late one is history, and causes nothing. */
 export const applyPoint = (plan, progress, point) =>
   point.late ? record(progress, [], []) : detect(followPoint, plan, progress, point);
+
+/** All that `cruise` needs of a plan: each stop's place and radius. */
+export const circlesOf = (plan) =>
+  plan.stops.map(({ lat, lng, radiusM }) => ({ lat, lng, radiusM }));
+
+/**
+ * The track after points that only move the bus, as most do. It is null if they cause an event, or
+ * if the detector asks about the students or the path: then only `applyPoint` can tell.
+ */
+export const cruise = (circles, track, points) => {
+  let hasAsked = false;
+  const ask = () => {
+    hasAsked = true;
+  };
+  let turn = { plan: { stops: circles }, track, isAwaited: ask, pathLeads: ask };
+  for (const point of points.filter(({ late }) => !late)) {
+    turn = followPoint(turn, point);
+    if (hasAsked || turn.events.length > 0) return null;
+  }
+  return turn.track;
+};
 
 /** Ends the trip, `{at, byDriver}`. Only the driver's own End Trip serves the stop at hand. */
 export const applyEnd = (plan, progress, end) => detect(endTrack, plan, progress, end);

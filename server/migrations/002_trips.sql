@@ -19,6 +19,8 @@ create table trips (
   day date not null,
   -- The route, stops and students as they were when the start arrived.
   plan jsonb not null,
+  -- The little of the plan that an ordinary upload reads: each stop's place and radius.
+  circles json not null,
   started_at timestamptz not null,
   ended_at timestamptz,
   ended_by text check (ended_by in ('driver', 'director', 'phone', 'server')),

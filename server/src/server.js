@@ -5,6 +5,7 @@ import { authJobs } from './auth/jobs.js';
 import { createTokens } from './auth/tokens.js';
 import { migrate } from './db/migrate.js';
 import { createApp } from './http/app.js';
+import { classesFor } from './http/classes.js';
 import { stopHttp } from './http/stop.js';
 import { openRelay } from './live/relay.js';
 import { serveSockets } from './live/sockets.js';
@@ -35,7 +36,8 @@ export const startServer = async (handedIn) => {
   };
   services.uploads = createUploads(services);
 
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(services, routes));
+  const app = createApp(services, routes);
+  const http = createServer({ ...classesFor(app), keepAliveTimeout: KEEP_ALIVE_MS }, app);
   await once(http.listen(config.port, config.host), 'listening');
   const stopSockets = serveSockets(services, http);
   const stopDelivery = startDelivery(services);

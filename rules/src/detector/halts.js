@@ -2,7 +2,6 @@
 
 import { distanceM } from '../geo.js';
 import { fitOfHalt, verdictOnHalt } from './laterStop.js';
-import { pathLeads } from './road.js';
 import { arrive, leave } from './stops.js';
 import { continueVisit, isInside, startVisit } from './visit.js';
 
@@ -51,7 +50,7 @@ const stopOfHalt = (turn, fix) => {
 
 /** Takes a fix at which the bus has halted. */
 export const considerHalt = (turn, fix) => {
-  const { plan, track } = turn;
+  const { track, pathLeads } = turn;
   const { unsure } = track;
   const servesAnother = [...track.visits, unsure?.visit].some((visit) => visit?.where === 'inside');
   const found = !servesAnother && stopOfHalt(turn, fix);
@@ -62,7 +61,7 @@ export const considerHalt = (turn, fix) => {
   const continuesRoute =
     unsure?.leftAt &&
     unsure.visit.index < found.index &&
-    !pathLeads(plan, { first: track.next, last: unsure.visit.index - 1 }, unsure.place, fix);
+    !pathLeads({ first: track.next, last: unsure.visit.index - 1 }, unsure.place, fix);
   if (continuesRoute) acceptUnsureHalt(turn);
   if (continuesRoute || found.claim !== 'unsure') {
     arrive(turn, visit, fix);

@@ -2,7 +2,6 @@
 // on the way to those others. The way the bus came, and the way it leaves, tell them apart.
 
 import { distanceM, pathLengthM } from '../geo.js';
-import { pathLeads } from './road.js';
 
 /** Driving this share of the way through the stops left out is no short cut. */
 const FULL_WAY_SHARE = 0.7;
@@ -26,7 +25,7 @@ const leadM = (stop, from, to) =>
  * - `unsure`: it may still be on its way to one of them;
  * - `none`: it has got nowhere since the last stop.
  */
-export const fitOfHalt = ({ plan, track, isAwaited }, index, fix) => {
+export const fitOfHalt = ({ plan, track, isAwaited, pathLeads }, index, fix) => {
   const { next, origin, motion } = track;
   const stop = plan.stops[index];
   const leftOut = plan.stops.slice(next, index);
@@ -37,7 +36,7 @@ export const fitOfHalt = ({ plan, track, isAwaited }, index, fix) => {
   const isAhead = (other) =>
     leadM(other, origin, fix) > 0 && distanceM(origin, other) > distanceM(origin, fix);
   if (leftOut.some(isAhead) && distanceM(origin, fix) > ELSEWHERE_M / 2) return 'unsure';
-  if (pathLeads(plan, { first: next, last: index - 1 }, fix, fix)) return 'unsure';
+  if (pathLeads({ first: next, last: index - 1 }, fix, fix)) return 'unsure';
   if (cameFullWay) return 'full';
   // From the garage, or half way round, a bus may call at the academy that ends its route.
   const hasReason = isAwaited(stop) || !leftOut.some(isAwaited);
@@ -45,12 +44,12 @@ export const fitOfHalt = ({ plan, track, isAwaited }, index, fix) => {
 };
 
 /** What the way that the bus left an unsure halt shows it to be: `served`, `passed`, or `unsure`. */
-export const verdictOnHalt = ({ plan, track, isAwaited }, { index, place }, fix) => {
+export const verdictOnHalt = ({ plan, track, isAwaited, pathLeads }, { index, place }, fix) => {
   const leftOut = plan.stops.slice(track.next, index);
   if (leftOut.some((stop) => distanceM(fix, stop) < distanceM(place, stop) / 2)) return 'passed';
   const marginM = isAwaited(plan.stops[index]) ? TURNED_AWAY_M : SURELY_TURNED_AWAY_M;
   const hasTurnedAway =
     leftOut.every((stop) => leadM(stop, place, fix) < -marginM) &&
-    !pathLeads(plan, { first: track.next, last: index - 1 }, place, fix);
+    !pathLeads({ first: track.next, last: index - 1 }, place, fix);
   return hasTurnedAway ? 'served' : 'unsure';
 };

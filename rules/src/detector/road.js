@@ -38,13 +38,13 @@ const survey = ({ pathPolyline, stops }) => {
 const surveys = new WeakMap();
 
 /**
- * Whether the recorded path leads from `from` to `to` on its way to the stops `first` to `last`.
- * Only a halt beside a later stop asks, so an ordinary point never pays for the path.
+ * Gives `pathLeads`: whether the recorded path leads from `from` to `to` on its way to the `stops`
+ * `{first, last}`. Only a halt beside a later stop asks, so an ordinary point never pays for it.
  */
-export const pathLeads = (plan, { first, last }, from, to) => {
+export const pathOf = (plan) => (stops, from, to) => {
   if (!surveys.has(plan)) surveys.set(plan, survey(plan));
   const { posts, cuts } = surveys.get(plan);
-  const stretch = posts.slice(cuts[first - 1] ?? 0, cuts[last]);
+  const stretch = posts.slice(cuts[stops.first - 1] ?? 0, cuts[stops.last]);
   const start = stretch.findIndex((post) => distanceM(post, from) <= ON_ROAD_M);
   return start >= 0 && stretch.slice(start).some((post) => distanceM(post, to) <= ON_ROAD_M);
 };

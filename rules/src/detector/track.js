@@ -58,10 +58,13 @@ const followFix = (turn, fix) => {
   announceNextStop(turn, fix);
 };
 
-/** Takes the next point. `isAwaited(stop)` says whether a student is still expected at a stop. */
-export const followPoint = ({ plan, track, isAwaited }, point) => {
+/**
+ * Takes the next point. `isAwaited(stop)` says whether a student is still expected at a stop, and
+ * `pathLeads` asks the recorded path (see road.js).
+ */
+export const followPoint = ({ plan, track, isAwaited, pathLeads }, point) => {
   const { signal, fixes } = sift(track.signal, point);
-  const turn = { plan, track: { ...track, signal }, events: [], isAwaited };
+  const turn = { plan, track: { ...track, signal }, events: [], isAwaited, pathLeads };
   for (const fix of fixes) followFix(turn, fix);
   return turn;
 };
@@ -94,17 +97,21 @@ export const withoutPlaces = (track) => ({
 /** When the bus left the stop at `index` after serving it, or null if it has not. */
 export const servedAt = (track, index) => track.servedAt[index] ?? null;
 
-/** What a track says about the bus and the stops. */
-export const readTrack = (plan, { signal, motion, next, statuses, visits, finishedAt }) => ({
-  position: motion.position && {
-    lat: motion.position.lat,
-    lng: motion.position.lng,
-    headingDeg: motion.position.headingDeg,
+/** Where the bus is and when it was last there, or null before its first fix. */
+export const positionOf = ({ signal, motion: { position } }) =>
+  position && {
+    lat: position.lat,
+    lng: position.lng,
+    headingDeg: position.headingDeg,
     at: signal.last.at,
-  },
-  distanceM: Math.round(motion.distanceM),
-  stops: plan.stops.map(({ id }, index) => ({ id, status: statuses[index] ?? 'pending' })),
-  nextStopId: plan.stops[next]?.id ?? null,
-  currentStopId: visits.length > 0 ? plan.stops[visits[0].index].id : null,
-  finishedAt,
+  };
+
+/** What a track says about the bus and the stops. */
+export const readTrack = ({ stops }, track) => ({
+  position: positionOf(track),
+  distanceM: Math.round(track.motion.distanceM),
+  stops: stops.map(({ id }, index) => ({ id, status: track.statuses[index] ?? 'pending' })),
+  nextStopId: stops[track.next]?.id ?? null,
+  currentStopId: stops[track.visits[0]?.index]?.id ?? null,
+  finishedAt: track.finishedAt,
 });

@@ -1,8 +1,13 @@
-import { applyPoint, readTrack } from '@majung/rules/progress';
+import { applyPoint, cruise, positionOf } from '@majung/rules/progress';
 
 import { noticeWork } from '../notices/queue.js';
 
-const detect = (plan, progress, points) => {
+const detectInOutline = ({ circles, progress }, points) => {
+  const track = cruise(circles, progress.track, points);
+  return track && { progress: { track }, events: [], changes: [] };
+};
+
+const detect = ({ plan, progress }, points) => {
   const all = { progress, events: [], changes: [] };
   for (const point of points) {
     const { progress, events, changes } = applyPoint(plan, all.progress, point);
@@ -15,7 +20,8 @@ const detect = (plan, progress, points) => {
 
 /**
  * The step that sifted points make a trip take. All of them are stored. Those behind a later seq,
- * and those of a trip that is over, are history: they cause nothing.
+ * and those of a trip that is over, are history: they cause nothing. Null if `trip` is only an
+ * outline, and the points do more than move its bus.
  */
 export const followPoints = (trip, { points, sentAt }, now) => {
   const fresh = points.filter(({ seq }) => seq > trip.highestSeq);
@@ -27,9 +33,11 @@ export const followPoints = (trip, { points, sentAt }, now) => {
   if (trip.state !== 'active') return { ...step, after };
 
   const { plan } = trip;
-  const { progress, events, changes } = detect(plan, trip.progress, fresh);
+  const found = plan ? detect(trip, fresh) : detectInOutline(trip, fresh);
+  if (!found) return null;
+  const { progress, events, changes } = found;
   const ageOf = (time) => Math.max(0, sentAt - time);
-  const { position } = readTrack(plan, progress.track);
+  const position = positionOf(progress.track);
   Object.assign(after, {
     progress,
     heardAt: now,

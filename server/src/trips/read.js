@@ -3,15 +3,20 @@ import { notFound } from '../http/errors.js';
 /** What a trip is read from. */
 export const TRIPS = 'trips t join tracks k on k.trip_key = t.key';
 
-/** A whole trip as the rules want it, with its times in epoch milliseconds. */
-export const TRIP_COLUMNS = `
-  t.key, t.id, t.academy_id as "academyId", t.driver_id as "driverId", t.state, t.plan,
+const STANDING = `
+  t.key, t.id, t.academy_id as "academyId", t.driver_id as "driverId", t.state,
   epoch_ms(t.started_at) as "startedAt", epoch_ms(t.ended_at) as "endedAt",
   t.ended_by as "endedBy", epoch_ms(t.closed_at) as "closedAt", t.first_seq as "firstSeq",
   t.marks_version as "marksVersion", t.points_erased as "pointsErased",
   k.revision, k.highest_seq as "highestSeq", k.clock_ahead_ms as "clockAheadMs",
   epoch_ms(k.heard_at) as "heardAt", epoch_ms(k.position_at) as "positionAt",
-  epoch_ms(k.last_point_at) as "lastPointAt",
+  epoch_ms(k.last_point_at) as "lastPointAt"`;
+
+/** Enough of a trip to move its bus. It has no students and no path, and is a quarter the size. */
+export const OUTLINE_COLUMNS = `${STANDING}, t.circles, json_build_object('track', k.track) as progress`;
+
+/** A whole trip as the rules want it, with its times in epoch milliseconds. */
+export const TRIP_COLUMNS = `${STANDING}, t.plan,
   json_build_object('track', k.track, 'boardings', (
     select coalesce(json_object_agg(b.student_id, json_build_object(
       'status', b.status, 'source', b.source, 'markedBy', b.marked_by, 'at', epoch_ms(b.at)

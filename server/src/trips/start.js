@@ -1,6 +1,6 @@
 import { dayIn } from '@majung/rules/day';
 import { ABANDON_AFTER_MS } from '@majung/rules/limits';
-import { startProgress } from '@majung/rules/progress';
+import { circlesOf, startProgress } from '@majung/rules/progress';
 
 import { abandonTrip } from './end.js';
 import { readPlan } from './plan.js';
@@ -11,8 +11,9 @@ import { conflict } from '../http/errors.js';
 // The unique indexes decide between starts that race.
 const INSERT_TRIP = `
   with trip as (
-    insert into trips (id, academy_id, driver_id, route_id, kind, state, day, plan, started_at)
-    values ($1, $2, $3, $4, $5, 'active', $6, $7, from_epoch_ms($8))
+    insert into trips (id, academy_id, driver_id, route_id, kind, state, day, plan, started_at,
+      circles)
+    values ($1, $2, $3, $4, $5, 'active', $6, $7, from_epoch_ms($8), $13)
     on conflict do nothing
     returning key
   ), track as (
@@ -48,7 +49,7 @@ const insertTrip = async (client, driver, start, now) => {
   const riders = plan.students.map((student) => ({ ...student, ...boardings[student.id] }));
   const { rowCount } = await client.query(INSERT_TRIP, [
     ...[id, driver.academyId, driver.id, routeId, kind, day, plan, startedAt],
-    ...[now, aheadMs, JSON.stringify(track), JSON.stringify(riders)],
+    ...[now, aheadMs, ...[track, riders, circlesOf(plan)].map((json) => JSON.stringify(json))],
   ]);
   if (rowCount > 0) return;
 
