@@ -12,7 +12,9 @@ const SETTINGS = {
   ],
   APP_SECRET: [z.string().min(32), 'at least 32 random characters'],
   PUBLIC_URL: [
-    address(/^https?$/).transform((url) => url.replace(/\/+$/, '')),
+    address(/^https?$/)
+      .regex(/^[^?#]+$/)
+      .transform((url) => url.replace(/\/+$/, '')),
     'the address at which parents reach this server, like https://bus.example.com',
   ],
   PORT: [wholeNumber(0, 65535).default(3000), 'a port number'],

@@ -38,7 +38,9 @@ export const startServer = async (handedIn) => {
 
   const app = createApp(services, routes);
   const http = createServer({ ...classesFor(app), keepAliveTimeout: KEEP_ALIVE_MS }, app);
-  await once(http.listen(config.port, config.host), 'listening');
+  await once(http.listen(config.port, config.host), 'listening').catch(({ message }) => {
+    throw new Error(`The address in HOST and PORT could not be opened: ${message}.`);
+  });
   const stopSockets = serveSockets(services, http);
   const stopDelivery = startDelivery(services);
   const stopJobs = schedule(services, jobs);

@@ -27,7 +27,7 @@ const issuePin = async ({ config, pool, clock, relay }, store) => {
     const { rows } = await client.query('select name from academies where id = $1', [academyId]);
     const words = pinText(language, { academy: rows[0].name, pin, hours: UNUSED_PIN_HOURS });
     await liftLock(client, phone);
-    await queueText(client, { phone, email, ...words, now, secret: config.appSecret });
+    await queueText(client, { phone, email, ...words, now });
     return { id, academyId, pin, pinExpiresAt };
   });
   relay?.publish('outbox', {});

@@ -20,7 +20,10 @@ export const createPool = (url, log) => {
 };
 
 /** For an entry: fails with one sentence if the database in the settings cannot be opened. */
-export const checkDatabase = (pool) =>
-  pool.query('select').catch(({ message, code }) => {
+export const checkDatabase = async (pool) => {
+  try {
+    await pool.query('select');
+  } catch ({ message, code }) {
     throw new Error(`The database in DATABASE_URL could not be opened: ${message || code}.`);
-  });
+  }
+};

@@ -1,11 +1,18 @@
 import express from 'express';
 import helmet from 'helmet';
 
-import { answerFailures, notFound, parseInput } from './errors.js';
+import { answerFailures, notFound, parseInput, tooLarge } from './errors.js';
 import { guard } from '../auth/guard.js';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const readJson = express.json({ limit: '256kb' });
+
+// No route's reader takes more.
+const MOST_BODY_BYTES = 3 * 1024 * 1024;
+
+// A reader that refuses a body still waits for the last of it.
+const refuseHugeBody = ({ headers }, _response, next) =>
+  next(headers['content-length'] > MOST_BODY_BYTES ? tooLarge(MOST_BODY_BYTES) : null);
 
 const browserHeaders = helmet();
 
@@ -51,6 +58,7 @@ export const createApp = (services, routes) => {
       route.who === 'anyone' ? browserHeaders : [],
       // Before the reader, so that a stranger's body is never parsed.
       guard(services, route),
+      refuseHugeBody,
       route.reader ?? readJson,
       route.before?.(services) ?? [],
       answer(services, route)

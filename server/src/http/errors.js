@@ -19,6 +19,10 @@ export const notFound = (what) => new Refusal(404, 'not_found', `No such ${what}
 /** 409, with a code that the app can explain. */
 export const conflict = (code, message, extra) => new Refusal(409, code, message, extra);
 
+/** 413, which has a phone split its batch. */
+export const tooLarge = (bytes) =>
+  new Refusal(413, 'too_large', `The body is over ${bytes} bytes.`);
+
 /** Parses `value` with a zod schema, or refuses it naming the first bad field. */
 export const parseInput = (schema, value, whole) => {
   const { data, error } = schema.safeParse(value);
@@ -28,9 +32,7 @@ export const parseInput = (schema, value, whole) => {
 
 const asRefusal = (error) => {
   if (error instanceof Refusal) return error;
-  if (error.type === 'entity.too.large') {
-    return new Refusal(413, 'too_large', `The body is over ${error.limit} bytes.`);
-  }
+  if (error.type === 'entity.too.large') return tooLarge(error.limit);
   // The parser's own message quotes the body, which may hold a PIN.
   if (error.type === 'entity.parse.failed') return badInput('body', 'not valid JSON');
   if (error.status >= 400 && error.status < 500) return badInput('request', error.message);
