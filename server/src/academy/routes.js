@@ -1,6 +1,5 @@
 import {
   driverInput,
-  name,
   routeDetails,
   routeInput,
   stopDetails,
@@ -23,9 +22,9 @@ import { addStudent, changeStudent, removeStudent } from './editStudents.js';
 import { reissueGuardianLink } from './guardianLinks.js';
 import { listRoutes, listTodaysRoutes, showRoute } from './readRoutes.js';
 import { listStudents, showStudent } from './readStudents.js';
-import { pageQuery } from '../http/paging.js';
+import { pageQuery, searchText } from '../http/paging.js';
 
-const studentSearch = pageQuery(uuid).extend({ search: z.literal('').or(name).optional() });
+const studentSearch = pageQuery(uuid).extend({ search: searchText });
 const absence = z.object({ absent: z.boolean() });
 
 export const academyRoutes = [

@@ -1,8 +1,8 @@
-import { userText, uuid } from '@majung/rules/inputs';
+import { uuid } from '@majung/rules/inputs';
 import * as z from 'zod';
 
 import { listTrips } from './trips.js';
-import { pageQuery } from '../http/paging.js';
+import { pageQuery, searchText } from '../http/paging.js';
 
 const tripPage = pageQuery(uuid).extend({
   state: z.enum(['active', 'ended', 'abandoned']).optional(),
@@ -11,7 +11,7 @@ const tripPage = pageQuery(uuid).extend({
     .date()
     .refine((day) => day >= '0001', 'must be a real day')
     .optional(),
-  student: userText(100).optional(),
+  student: searchText,
 });
 
 export const overviewRoutes = [
