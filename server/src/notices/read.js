@@ -6,7 +6,7 @@ export const selectNotices = (source) => `
   select n.key, n.id, n.kind, n.state, n.status, n.direction, n.at, n.text, n.attempts, n.refusals,
     n.student_id as "studentId", n.stop_name as "stopName", n.marked_by as "markedBy",
     n.distance_m as "distanceM", n.fresh_until as "freshUntil", n.expires_at as "expiresAt",
-    n.sent_at as "sentAt", s.name as "studentName", t.state as "tripState",
+    n.sent_at as "sentAt", n.trip_key as "tripKey", s.name as "studentName", t.state as "tripState",
     a.name as "academyName", a.timezone, g.phone, g.email, g.link_token as "linkToken",
     coalesce(g.language, 'ko') as language,
     s.removed_at is null and (

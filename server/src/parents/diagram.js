@@ -1,5 +1,5 @@
 import { decodePath } from '@majung/rules/path';
-import { fitView } from '@majung/rules/viewport';
+import { cornersOf, fitView } from '@majung/rules/viewport';
 import simplify from 'simplify-js';
 
 const FRAME = { width: 390, height: 300, padding: { top: 52, right: 40, bottom: 40, left: 40 } };
@@ -7,6 +7,21 @@ const FRAME = { width: 390, height: 300, padding: { top: 52, right: 40, bottom: 
 const MOST_CORNERS = 400;
 const SCALES_M = [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000];
 const SHORTEST_SCALE = 30;
+
+// About 500 m, and the 45 m that the frame's padding always has room for.
+const GROWTH_DEG = 0.005;
+const SLACK_DEG = 0.0004;
+
+/** The box around a route. It grows in steps to hold the bus, which would else stick to its edge. */
+const boxAround = (route, bus) =>
+  cornersOf(route).map((corner, i) => {
+    const outward = i === 0 ? -1 : 1;
+    const grow = (axis) => {
+      const beyond = bus ? (bus[axis] - corner[axis]) * outward - SLACK_DEG : 0;
+      return corner[axis] + Math.max(0, Math.ceil(beyond / GROWTH_DEG)) * GROWTH_DEG * outward;
+    };
+    return { lat: grow('lat'), lng: grow('lng') };
+  });
 
 const thin = (spots, tolerance = 0.5) => {
   const kept = simplify(spots, tolerance);
@@ -19,7 +34,7 @@ const thin = (spots, tolerance = 0.5) => {
  */
 export const layOutRoute = (plan, { position, stops }, ownStopIds) => {
   const path = plan.pathPolyline ? decodePath(plan.pathPolyline) : plan.stops;
-  const { toScreen, scale } = fitView([...path, ...plan.stops, position].filter(Boolean), FRAME);
+  const { toScreen, scale } = fitView(boxAround([...path, ...plan.stops], position), FRAME);
   const spot = (place) => {
     const { x, y } = toScreen(place);
     return { x: +x.toFixed(1), y: +y.toFixed(1) };

@@ -7,12 +7,12 @@ import { render } from './render.js';
 import { STRINGS } from './strings.js';
 import { describeFamily } from './view.js';
 
-/** Sends a guardian's page. `form` is the reply box: `{sent}`, or a draft with its `problem`. */
+/** Sends a guardian's page. Its reply `form` is `{sent: studentId}`, or a draft with a `problem`. */
 export const sendPage = async ({ pool, clock, config }, response, guardian, form) => {
   const now = clock.now();
   const family = await readFamily(pool, guardian, now);
-  // A reply is most likely about the child of the latest notice.
-  const draft = { text: '', studentId: family.notices[0]?.studentId, ...form };
+  // A reply is most likely about the child of the one just sent, or else of the latest notice.
+  const draft = { text: '', studentId: form.sent || family.notices[0]?.studentId, ...form };
   render(response, 'family', {
     ...describeFamily(guardian, family, now),
     path: guardianPath(config, guardian.linkToken),

@@ -54,6 +54,6 @@ export const takeReply = withGuardian(async (services, { guardian, body }, respo
   await postParentReply(services, { guardianId, studentId, text, clientId: clientIdOf(body) });
   return response.redirect(
     303,
-    `${guardianPath(services.config, guardian.linkToken)}?sent=1#reply`
+    `${guardianPath(services.config, guardian.linkToken)}?sent=${studentId}#reply`
   );
 });

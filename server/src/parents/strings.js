@@ -8,6 +8,8 @@ const ko = {
   run: { pickup: '등원', dropoff: '하원' },
   age: {
     line: (age, time) => `${age} 위치 · ${time}`,
+    at: (time) => `${time} 위치`,
+    now: '방금 전',
     seconds: (count) => `${count}초 전`,
     minutes: (count) => `${count}분 전`,
     none: '위치를 기다리는 중',
@@ -17,15 +19,18 @@ const ko = {
     started: '운행을 시작했어요',
     running: '운행 중이에요',
     arrived: '정류장 근처예요',
-    stale: '새 위치를 기다려요',
+    stale: '위치 신호가 끊겼어요',
     staleDetail: '지도에는 마지막으로 받은 위치가 보여요.',
     away: (distance) => `약 ${distance} 남았어요`,
     towards: (stop, before) =>
-      `${stop}까지 직선거리 · ${before ? `정류장 ${before}곳 경유` : '다음 정류장'}`,
+      before
+        ? `${stop}까지 직선거리예요. 그 전에 정류장 ${before}곳을 들러요.`
+        : `다음 정류장인 ${stop}까지 직선거리예요.`,
+    stopsLeft: (count) => `정류장이 ${count}곳 남았어요.`,
   },
   idle: {
     headline: '지금은 볼 수 있는 차량이 없어요',
-    detail: '운행이 시작되면 자녀가 내릴 때까지 차량 위치가 여기에 보여요.',
+    detail: '차량 위치는 운행이 시작된 뒤부터 자녀가 내릴 때까지 볼 수 있어요.',
   },
   rides: '오늘의 승하차',
   status: {
@@ -44,6 +49,7 @@ const ko = {
   },
   notices: {
     title: '알림',
+    corrected: (title) => `${title} (정정됨)`,
     none: '아직 알림이 없어요. 차량이 가까워지면 알려 드릴게요.',
   },
   reply: {
@@ -51,7 +57,7 @@ const ko = {
     about: '어느 자녀 이야기인가요?',
     label: '보낼 내용',
     example: '예: 오늘은 제가 데리러 갈게요.',
-    hint: '원장님의 답장은 알림을 받는 곳과 이 페이지로 와요. 급한 일은 학원에 전화해 주세요.',
+    hint: '답장은 알림과 같은 방법으로 오고, 여기에도 보여요. 급한 일은 학원에 전화해 주세요.',
     send: '보내기',
     sent: '원장님께 보냈어요.',
     you: '나',
@@ -66,6 +72,8 @@ const ko = {
   },
 };
 
+const stops = (count) => `${count} ${count === 1 ? 'stop' : 'stops'}`;
+
 const en = {
   brand: 'Majung',
   title: 'Shuttle',
@@ -75,7 +83,9 @@ const en = {
   private: 'This link is for you alone. Please do not pass it on.',
   run: { pickup: 'Pickup', dropoff: 'Drop-off' },
   age: {
-    line: (age, time) => `Position ${age} · ${time}`,
+    line: (age, time) => `Seen ${age} · ${time}`,
+    at: (time) => `Seen at ${time}`,
+    now: 'just now',
     seconds: (count) => `${count} s ago`,
     minutes: (count) => `${count} min ago`,
     none: 'Waiting for a position',
@@ -87,10 +97,10 @@ const en = {
     arrived: 'Near your stop',
     stale: 'No new position',
     staleDetail: 'The map shows where the bus last was.',
-    away: (distance) => `About ${distance} away`,
+    away: (distance) => `About ${distance.replace(' ', '\u00A0')} away`,
     towards: (stop, before) =>
-      `In a straight line to ${stop} · ` +
-      (before ? `${before} ${before === 1 ? 'stop' : 'stops'} before yours` : 'Your stop is next'),
+      `In a straight line to ${stop}, ${before ? `with ${stops(before)} before it` : 'the next stop'}.`,
+    stopsLeft: (count) => `${stops(count)} to go.`,
   },
   idle: {
     headline: 'No bus to follow right now',
@@ -113,13 +123,14 @@ const en = {
   },
   notices: {
     title: 'Notices',
+    corrected: (title) => `${title} (withdrawn)`,
     none: 'No notices yet. We will tell you when the bus comes near.',
   },
   reply: {
     title: 'Reply to the director',
     about: 'Which child is it about?',
     label: 'Your message',
-    example: 'For example: I will pick her up today.',
+    example: 'For example: I will pick my child up today.',
     hint: 'The answer comes the same way as your notices, and here. If it is urgent, call the academy.',
     send: 'Send',
     sent: 'Sent to the director.',

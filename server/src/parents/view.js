@@ -5,6 +5,7 @@ import { describeBuses } from './buses.js';
 import { STRINGS } from './strings.js';
 import { composeNotice } from '../notices/compose.js';
 import { formatDay, formatMoment } from '../notices/format.js';
+import { phoneTime } from '../trips/clocks.js';
 
 // However long the messages are, the page stays light.
 const MESSAGE_CHARACTERS_SHOWN = 5000;
@@ -17,6 +18,7 @@ const LOOKS = {
   absent: { icon: 'minus', tone: 'neutral' },
   not_boarded: { icon: 'alert', tone: 'danger' },
   correction: { icon: 'undo', tone: 'warn' },
+  corrected: { icon: 'minus', tone: 'neutral' },
   unconfirmed: { icon: 'question', tone: 'warn' },
 };
 
@@ -27,7 +29,8 @@ const statusToShow = (ride, now) => {
     return ride.isRunning && stop.status !== 'skipped' ? 'expected' : 'unconfirmed';
   }
   const isMissing = ride.status === 'absent' || ride.status === 'not_boarded';
-  return isMissing && (ride.isHeld || canUndo(ride, now)) ? 'unconfirmed' : ride.status;
+  const isOpen = !ride.toldAt && (ride.isHeld || canUndo(ride, phoneTime(ride, now)));
+  return isMissing && isOpen ? 'unconfirmed' : ride.status;
 };
 
 const describeRide = (ride, reader) => {
@@ -40,21 +43,39 @@ const describeRide = (ride, reader) => {
     name: children.find(({ id }) => id === ride.studentId).name,
     label: t.status[status === 'expected' ? direction : status],
     place: `${t.run[direction]} · ${stops.find(({ id }) => id === ride.stopId).name}`,
-    basis: isServed && t.basis[ride.markedBy ?? 'auto'](formatMoment(ride.at, now, reader)),
+    basis:
+      isServed &&
+      t.basis[ride.markedBy ?? 'auto'](formatMoment(ride.toldAt ?? ride.at, now, reader)),
   };
 };
 
-const groupByDay = (notices, { t, timezone, language, now }) => {
+const corrects = (later, notice) =>
+  later.kind === 'correction' &&
+  notice.kind !== 'approaching' &&
+  later.tripKey === notice.tripKey &&
+  later.studentId === notice.studentId;
+
+const describeNotice = (notice, newestFirst, { t, timezone }) => {
+  const { title, statement } = composeNotice(notice, notice.freshUntil);
+  const later = newestFirst.slice(0, newestFirst.indexOf(notice));
+  const isCorrected = later.some((each) => corrects(each, notice));
+  return {
+    ...LOOKS[isCorrected ? 'corrected' : notice.kind],
+    title: isCorrected ? t.notices.corrected(title) : title,
+    statement,
+    isCorrected,
+    time: clockTimeIn(timezone, +notice.at),
+  };
+};
+
+const groupByDay = (notices, reader) => {
+  const { t, timezone, language, now } = reader;
   const dayOf = ({ at }) => dayIn(timezone, +at);
   return [...new Set(notices.map(dayOf))].map((day) => ({
     label: day === dayIn(timezone, now) ? t.today : formatDay(day, language),
     notices: notices
       .filter((notice) => dayOf(notice) === day)
-      .map((notice) => ({
-        ...LOOKS[notice.kind],
-        ...composeNotice(notice, notice.freshUntil),
-        time: clockTimeIn(timezone, +notice.at),
-      })),
+      .map((notice) => describeNotice(notice, notices, reader)),
   }));
 };
 

@@ -12,13 +12,8 @@ export const delivered = ({ pool, clock }) =>
     return rowCount === 0;
   });
 
-/**
- * A bus under way, by default with one student, whose guardians' texts can be read. The server's
- * clock keeps step with its driving.
- */
-export const startWatchedBus = async (site, options = {}) => {
-  const bus = await startBus(site, { riders: [1, 0, 0], ...options });
-  const aheadMs = options.clockAheadMs ?? 0;
+/** Lets a test read what a bus's guardians are told. The server's clock keeps step with the bus. */
+export const watchBus = (site, bus, aheadMs = 0) => {
   const pass = (ms) => site.clock.advance(bus.wait(ms).time - aheadMs - site.clock.now());
   const upload = () => {
     pass(0);
@@ -49,3 +44,7 @@ export const startWatchedBus = async (site, options = {}) => {
     changeStudent: (i, changes) => bus.director.patch(`/students/${bus.students[i].id}`, changes),
   });
 };
+
+/** Such a bus under way on a new route, by default with one student. */
+export const startWatchedBus = async (site, options) =>
+  watchBus(site, await startBus(site, { riders: [1, 0, 0], ...options }), options?.clockAheadMs);

@@ -149,6 +149,8 @@ svg {
   color: var(--tone);
   font-size: 20px;
   font-weight: 800;
+  line-height: 1;
+  text-size-adjust: 100%;
 }
 .route {
   --fill: var(--route);
@@ -204,6 +206,7 @@ svg {
   padding: 24px;
   color: var(--muted);
   text-align: center;
+  text-wrap: balance;
 }
 
 footer {
@@ -211,6 +214,7 @@ footer {
   color: var(--muted);
   font-size: 0.875rem;
   text-align: center;
+  text-wrap: balance;
 }
 footer .icon {
   margin-right: 4px;

@@ -23,19 +23,21 @@ summary::after {
   transform: rotate(225deg);
 }
 details li {
-  position: relative;
   display: flex;
   flex-wrap: wrap;
-  align-items: baseline;
-  justify-content: space-between;
-  gap: 2px 12px;
-  padding: 14px 20px 16px 72px;
+  align-items: center;
+  gap: 6px 10px;
+  padding: 14px 20px 16px;
   border-top: 1px solid var(--line);
 }
 details .circle {
-  position: absolute;
-  top: 16px;
-  left: 16px;
+  width: 34px;
+  height: 34px;
+  font-size: 16px;
+}
+details strong {
+  flex: 1;
+  min-width: min-content;
 }
 details p {
   width: 100%;

@@ -61,7 +61,13 @@ summary:active {
   box-shadow: var(--raised);
   font-variant-numeric: tabular-nums;
 }
-.outdated .chip,
+.outdated .chip {
+  color: var(--muted);
+}
+.outdated .fleeting,
+body:not(.outdated) .lasting {
+  display: none;
+}
 .outdated .halo,
 .warn + .map .halo {
   visibility: hidden;
@@ -84,6 +90,7 @@ summary:active {
 .translation p {
   margin-top: 4px;
   font-size: 1rem;
+  text-wrap: pretty;
 }
 .translation {
   padding: 20px 20px 24px;
@@ -111,7 +118,7 @@ summary:active {
   background: var(--tone);
 }
 .rides p {
-  flex: 1 1 9em;
+  flex: 1 1 8em;
 }
 .rides strong {
   font-size: 1.125rem;

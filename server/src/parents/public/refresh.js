@@ -28,12 +28,14 @@ const show = (page) => {
 
 const schedule = () => {
   clearTimeout(timer);
-  timer = setTimeout(refresh, buses().length || !offline.hidden ? DURING_TRIP_MS : OTHERWISE_MS);
+  const isUrgent = document.querySelector('.map') || !offline.hidden;
+  timer = setTimeout(refresh, isUrgent ? DURING_TRIP_MS : OTHERWISE_MS);
 };
 
 const refresh = async () => {
   if (document.hidden || asking) return;
-  const request = (asking = new AbortController());
+  asking = true;
+  const request = new AbortController();
   setTimeout(() => request.abort(), GIVE_UP_MS);
   try {
     const answer = await fetch(location.pathname, { signal: request.signal });
@@ -45,7 +47,7 @@ const refresh = async () => {
     offline.hidden = false;
   }
   document.body.classList.toggle('outdated', !offline.hidden);
-  asking = null;
+  asking = false;
   return schedule();
 };
 
@@ -69,5 +71,8 @@ document.addEventListener('submit', (event) => {
   event.preventDefault();
   refresh();
 });
+
+// A reload must neither send the reply again nor say again that it was sent.
+history.replaceState(null, '', location.pathname + location.hash);
 
 schedule();
