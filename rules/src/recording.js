@@ -20,19 +20,23 @@ export const simplifyPath = (places) => {
   return simplify(points, PATH_TOLERANCE_M, true).map(({ place }) => place);
 };
 
-/** The simplified path of a recording's points, without those that no bus can have been at. */
-export const pathOfPoints = (points) => {
+const believedPlaces = (points) => {
   let signal = NO_SIGNAL;
-  let places = [];
-  for (const point of [...points].sort((a, b) => a.at - b.at)) {
+  const places = [];
+  for (const point of points) {
     const sifted = sift(signal, point);
     // The few fixes that a receiver opens with can be from somewhere else altogether.
-    if (sifted.fixes[0]?.isFirst && places.length <= signal.believed) places = [];
+    const isOpening = places.length > 0 && places.length <= signal.believed;
+    if (isOpening && sifted.fixes[0]?.isFirst) return believedPlaces(points.slice(places.length));
     places.push(...sifted.fixes);
     signal = sifted.signal;
   }
-  return simplifyPath(places);
+  return places;
 };
+
+/** The simplified path of a recording's points, without those that no bus can have been at. */
+export const pathOfPoints = (points) =>
+  simplifyPath(believedPlaces([...points].sort((a, b) => a.at - b.at)));
 
 /** Why a recording cannot be saved: any of `path_too_short` and `too_few_stops`. */
 export const recordingFaults = ({ lengthM, stopCount }) => [
