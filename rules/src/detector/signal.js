@@ -12,6 +12,7 @@ const STANDING_MPS = 1;
 const TOP_BUS_MPS = 40;
 /** A leap is this much further than the bus's speed, with half again to spare, can explain. */
 const LEAP_M = 30;
+const SPARE = 1.5;
 /** Wi-Fi and cell positions claim no better than this. */
 const COARSE_M = 20;
 
@@ -35,8 +36,12 @@ const looksStray = (signal, point) => {
   const seconds = secondsBetween(last, point);
   const leapsBeyond = (speedMps) => stepM > LEAP_M + speedMps * seconds;
   if (saysStanding(signal, last) && saysStanding(signal, point)) return leapsBeyond(STANDING_MPS);
-  if (isFromNetwork(last, point)) return leapsBeyond(1.5 * last.paceMps);
-  return seconds * 1000 < SAMPLE_EVERY_MS && leapsBeyond(TOP_BUS_MPS);
+  if (isFromNetwork(last, point)) return leapsBeyond(SPARE * last.paceMps);
+  // A sparse feed is believed at once, whatever speeds it reports.
+  if (seconds * 1000 >= SAMPLE_EVERY_MS) return false;
+  const isReported = signal.hasSpeeds && last.speedMps !== null && point.speedMps !== null;
+  const fastestMps = isReported ? Math.max(last.paceMps, last.speedMps, point.speedMps) : Infinity;
+  return leapsBeyond(Math.min(TOP_BUS_MPS, SPARE * fastestMps));
 };
 
 const believe = ({ signal, fixes }, point) => {

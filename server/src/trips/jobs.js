@@ -2,12 +2,10 @@ import { ABANDON_AFTER_MS, FINISHED_END_MS } from '@majung/rules/limits';
 
 import { changeTrip } from './change.js';
 import { abandonTrip } from './end.js';
-import { erasePoints } from './erase.js';
+import { eraseOldPoints } from './erase.js';
 import { TRIPS } from './read.js';
-import { transaction } from '../db/transaction.js';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 // A run is kept short, since stopping the server waits for it. The next one takes the rest.
 const TRIPS_PER_RUN = 1000;
 
@@ -43,14 +41,6 @@ const alertOnChildrenLeftAboard = async (services) => {
       outcome: { now },
     }));
   }
-};
-
-const eraseOldPoints = async ({ pool, clock, config }) => {
-  const { rows } = await pool.query(
-    'select key from trips where not points_erased and closed_at <= $1 order by closed_at limit $2',
-    [new Date(clock.now() - config.retentionDays * DAY_MS), TRIPS_PER_RUN]
-  );
-  for (const { key } of rows) await transaction(pool, (client) => erasePoints(client, key));
 };
 
 export const tripJobs = [
