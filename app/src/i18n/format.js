@@ -8,8 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { translate } from './index.js';
 
 const STYLES = {
-  ko: { locale: ko, time: 'a h:mm', day: 'M월 d일 EEEE' },
-  en: { locale: enUS, time: 'h:mm a', day: 'EEEE, MMM d' },
+  ko: { locale: ko, time: 'a\u00a0h:mm', day: 'M월 d일 EEEE' },
+  en: { locale: enUS, time: 'h:mm\u00a0a', day: 'EEEE, MMM\u00a0d' },
 };
 const CLOCK_TIME = /^\d\d:\d\d$/;
 const CALENDAR_DAY = /^\d{4}-\d\d-\d\d$/;

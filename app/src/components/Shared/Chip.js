@@ -10,9 +10,11 @@ const Chip = ({ icon, label, spokenLabel, tone, count, ...rest }) => {
   return (
     <Touchable label={spokenLabel} style={styles.chip} {...rest}>
       {icon && <Icon name={icon} tone={tone} />}
-      <Text variant="label" tone={tone}>
-        {label}
-      </Text>
+      {label && (
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      )}
       <Count count={count} />
     </Touchable>
   );

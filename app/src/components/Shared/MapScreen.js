@@ -8,6 +8,8 @@ import Sheet from './Sheet.js';
 import { useHeight } from './useHeight.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 
+const SMALLEST_MAP = 180;
+
 /**
  * A full map with `top` (the pill, chips, banners) floating over it, and a sheet that rests at
  * `sheetShare` of the height. The `map` element is given the `padding` that keeps the route clear
@@ -24,7 +26,9 @@ const MapScreen = ({ top, map, header, footer, sheetShare = 0.44, children }) =>
   const underPill = insets.top + space.md + size.drivingTouch + space.sm;
   const resting = Math.round(height * sheetShare);
   const snapPoints = useMemo(() => [resting, height - underPill], [resting, height, underPill]);
-  const padding = useMemo(() => ({ top: topHeight, bottom: resting }), [topHeight, resting]);
+  // Past a point, a banner may cover the route rather than shrink it to a dot.
+  const mapTop = Math.min(topHeight, Math.max(0, height - resting - SMALLEST_MAP));
+  const padding = useMemo(() => ({ top: mapTop, bottom: resting }), [mapTop, resting]);
 
   // A resting sheet hangs below the screen. The list ends where the screen does, so all of it
   // can be scrolled to without raising the sheet.

@@ -64,12 +64,11 @@ const Sheet = ({ header, snapPoints = MOST_OF_THE_SCREEN, onClose, children, ...
   );
 };
 
-const useStyles = makeStyles(({ colors, space, size, radius, shadow }) => ({
+const useStyles = makeStyles(({ colors, space, size, radius }) => ({
   header: {
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.brand,
-    ...shadow.raised,
   },
   grip: { zIndex: 1, alignItems: 'center', minHeight: size.icon },
   notch: {

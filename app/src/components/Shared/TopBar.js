@@ -16,7 +16,7 @@ const TopBar = ({ title, left, onBack, right }) => {
       <Text
         role="heading"
         variant="heading"
-        numberOfLines={1}
+        numberOfLines={2}
         style={[styles.title, !onBack && !left && styles.alone]}>
         {title}
       </Text>
@@ -31,7 +31,7 @@ const useStyles = makeStyles(({ colors, space, size, radius, shadow }) => ({
     alignItems: 'center',
     minHeight: size.drivingTouch,
     paddingHorizontal: (size.drivingTouch - size.circle) / 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
     backgroundColor: colors.surface,
     ...shadow.raised,
   },

@@ -238,7 +238,7 @@ export default {
       noMatch: 'No student matches “%{search}”.',
       edit: 'Edit student',
       absent: 'Absent today',
-      markAbsent: 'Mark absent for today',
+      markAbsent: 'Mark absent today',
       undoAbsent: 'Cancel the absence',
       absentNote: 'Drivers see the absence, and no more notices go out today.',
       stops: 'Stops',

@@ -11,7 +11,7 @@ export default {
     agreed: '동의함',
     met: '완료',
     unmet: '필요',
-    denied: '위치 권한이 꺼져 있어요. 설정에서 위치를 ‘항상 허용’으로 바꿔야 시작할 수 있어요.',
+    denied: '위치 권한을 ‘항상 허용’해야 시작할 수 있어요.',
     location: {
       title: '위치 권한',
       detail: '‘항상 허용’과 ‘정확한 위치’를 골라 주세요.',
@@ -45,7 +45,7 @@ export default {
     agreed: 'Agreed',
     met: 'Ready',
     unmet: 'Needed',
-    denied: 'Location is not allowed. To start, set it to “Always” in your phone’s settings.',
+    denied: 'To start, set location to “Always”.',
     location: {
       title: 'Location access',
       detail: 'Choose “Always” and “Precise”.',

@@ -11,7 +11,7 @@ import CallButton from '../components/CallButton.js';
 import EditButton from '../components/EditButton.js';
 
 /** One driver's account: its state, a new PIN, lifting a lock, and deactivating it. */
-const Driver = ({ navigation, route: { params } }) => {
+const Driver = ({ route: { params } }) => {
   const t = useT();
   const format = useFormat();
   const query = useServerData('/drivers');
