@@ -1,3 +1,4 @@
+import { watchRedraws } from './redraws.js';
 import { translate } from '../../app/src/i18n/index.js';
 
 const GRANTED = { foreground: 'granted', background: 'granted', notifications: 'granted' };
@@ -7,7 +8,9 @@ const PASSED_ON = ['set', 'advance', 'moveTo', 'park', 'state', 'tapNotification
  * The app on a stand-in phone in `page`. A `ready` phone has every permission, and its driver has
  * agreed to the disclosure. The phone's time passes only in `advance` and `drive`.
  */
-export const openPhone = async (page, url, { language = 'en', ready, settings, startAt }) => {
+export const openPhone = async (page, url, options) => {
+  const { language = 'en', ready, settings, startAt } = options;
+  if (options.watchRedraws) await page.addInitScript(watchRedraws);
   const errors = [];
   page.on('pageerror', (error) => {
     errors.push(error);
@@ -45,8 +48,10 @@ export const openPhone = async (page, url, { language = 'en', ready, settings, s
     sees: (text) => visible(page.getByText(text)).first().waitFor(),
     seesNo: (text) => visible(page.getByText(text)).first().waitFor({ state: 'detached' }),
 
+    /** Gives the bus its way, which it follows as time passes. */
+    setOff: call('drive'),
     async drive(legs) {
-      await call('drive')(legs);
+      await phone.setOff(legs);
       await call('driveToEnd')();
     },
     launch: () => page.evaluate(() => window.handset.launch()),

@@ -7,7 +7,7 @@ import { launchChromium } from '../../dev/tools/chromium.js';
 import { openSite } from '../../server/test/support/site.js';
 
 const BUNDLE = fileURLToPath(new URL('../../dev/dist', import.meta.url));
-const PATIENCE_MS = 45_000;
+const PATIENCE_MS = 30_000;
 
 // As a phone's own setting does, this enlarges text and leaves icons alone.
 const enlargeText = (percent) => {
