@@ -58,6 +58,7 @@ test('a slow number and a refused one hold up nobody else', async () => {
   refused.answer(ANSWERS.busy);
   await bus.drive(600).upload();
   await Promise.all([slow, refused, sound].map((line) => line.attempt(1)));
+  await until('the approach is sent', async () => (await bus.notices(2))[0].sentAt);
   await bus.serveFirstStop();
   assert.match((await sound.attempt(2)).text, /승차했어요/);
   assert.deepEqual([slow.accepted(), refused.accepted()], [[], []]);

@@ -3,7 +3,7 @@ const ko = {
   title: '차량 안내',
   today: '오늘',
   refresh: '새로고침',
-  offline: '연결이 끊겨 예전 내용이 보여요. 다시 연결하고 있어요.',
+  offline: '연결이 끊겨 이전 내용이 보여요. 다시 연결할게요.',
   private: '보호자님만을 위한 링크예요. 다른 사람에게 전달하지 마세요.',
   run: { pickup: '등원', dropoff: '하원' },
   age: {

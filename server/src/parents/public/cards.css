@@ -38,6 +38,7 @@ details .circle {
 details strong {
   flex: 1;
   min-width: min-content;
+  overflow-wrap: normal;
 }
 details p {
   width: 100%;

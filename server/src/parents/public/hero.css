@@ -118,7 +118,7 @@ body:not(.outdated) .lasting {
   background: var(--tone);
 }
 .rides p {
-  flex: 1 1 8em;
+  flex: auto;
 }
 .rides strong {
   font-size: 1.125rem;
