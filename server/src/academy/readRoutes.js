@@ -16,7 +16,8 @@ const ROUTES = `
     (select coalesce(json_agg(json_build_object(
          'id', s.id, 'name', s.name, 'stopId', ride.stop_id,
          'absent', s.absent_on is not distinct from $2) order by s.name, s.id), '[]')
-     from rides ride join students s on s.id = ride.student_id
+     -- With a plain join, the planner would read every student once for each route.
+     from rides ride, lateral (select * from students where id = ride.student_id limit 1) s
      where ride.route_id = r.id) as students
   from routes r join users d on d.id = r.driver_id
   where r.academy_id = $1

@@ -25,7 +25,8 @@ export const startCourier = (services, queue) => {
   let renewedAt = clock.now();
   let stopping = false;
 
-  const wake = () => bell.abort();
+  // Without a reason, every call would build an exception and its stack.
+  const wake = () => bell.abort('woken');
 
   const fly = async (row) => {
     const outcome = await attempt(services, queue, row);
