@@ -28,8 +28,11 @@ export const judgePoints = ({ phone, startedAt, stoppedAt }, trip, stored) => {
   const keys = new Set(stored.map(keyOf));
   const kept = phone.record.filter(({ fix }) => keys.has(keyOf(fix)));
   const isInTrip = ({ trueAt }) => trueAt >= startedAt && trueAt <= stoppedAt;
+  // The delivery that makes a trip end by itself is already past its time.
+  const isInTime = ({ deliveredAt }) =>
+    trip.endedBy === 'phone' ? deliveredAt < stoppedAt : deliveredAt <= stoppedAt;
   const delivered = phone.record.filter(
-    (entry) => isInTrip(entry) && entry.deliveredAt < stoppedAt && entry.fix.accuracyM <= WORST_M
+    (entry) => isInTrip(entry) && isInTime(entry) && entry.fix.accuracyM <= WORST_M
   );
 
   const diedUnwritten = ({ deliveredAt, writesBefore }) =>

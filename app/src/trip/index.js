@@ -52,6 +52,8 @@ export const createTrips = (core) => {
 
   const change = async (edit, trip = shown()) => {
     if (!trip) return;
+    // A tap comes after every fix that has been delivered.
+    task.takeInbox();
     edit(trip);
     await ledger.save(trip);
     await tracker.whenSteady();
@@ -92,7 +94,7 @@ export const createTrips = (core) => {
     if (last.endedBy === 'refused') look();
   });
 
-  const onFixes = (fixes, isDoubtful) => task(fixes, isDoubtful).finally(show);
+  const onFixes = (fixes, isDoubtful) => task.run(fixes, isDoubtful).finally(show);
 
   const pulse = (isDoubtful) => {
     cancelPulse?.();

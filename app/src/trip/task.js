@@ -43,17 +43,22 @@ export const createTask = (core, { load, ledger, timeOf, tracker, uploader }) =>
     await ledger.save(trip);
   };
 
+  const takeInbox = () => {
+    const trip = ledger.running();
+    const delivered = inbox.splice(0);
+    if (!trip && delivered.length > 0) tracker.align();
+    return trip && follow(trip, delivered) ? ledger.save(trip) : ledger.settle();
+  };
+
   /** `isDoubtful` is the task's error, or any other reason to look at the permissions now. */
-  return async (fixes, isDoubtful) => {
+  const run = async (fixes, isDoubtful) => {
     inbox.push(...fixes);
     const [loaded] = await Promise.allSettled([load(), core.settings.load(), core.session.load()]);
     if (loaded.status === 'rejected') return;
     await tracker.whenSteady();
 
+    await takeInbox();
     const trip = ledger.running();
-    const delivered = inbox.splice(0);
-    if (!trip && delivered.length > 0) await tracker.align();
-    await (trip && follow(trip, delivered) ? ledger.save(trip) : ledger.settle());
     if (trip && (isDoubtful || Math.abs(trip.readAt - checkedAt) >= CHECK_EVERY_MS)) {
       await checkUp(trip).catch(ignore);
     }
@@ -61,4 +66,6 @@ export const createTask = (core, { load, ledger, timeOf, tracker, uploader }) =>
     // If the trip has just ended, the system may put the app to sleep as soon as this returns.
     await tracker.whenSteady();
   };
+
+  return { run, takeInbox };
 };
