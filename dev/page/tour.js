@@ -14,12 +14,12 @@ export const showTrip = async ({ driver, director }, logins) => {
   await Promise.all([signIn(driver, logins.driver), signIn(director, logins.director)]);
   for (const { core } of [driver, director]) await core.readiness.askNotifications();
 
-  const { api, readiness, routes, trips } = driver.core;
+  const { readiness, routes, trips } = driver.core;
   if (trips.store.get().trip?.state === 'active') return;
   // Reloading the page is a reinstall, which leaves the last trip running on the server.
-  for (const { id, lastPointAt, startedAt } of (await api.get('/trips/running')).data) {
-    await api.post(`/trips/${id}/end`, { endedAt: lastPointAt ?? startedAt, seatsChecked: true });
-  }
+  await trips.catchUp();
+  if (trips.store.get().offer) await trips.endOffer();
+  await trips.dismiss();
   await readiness.agree();
   await routes.refresh();
   await trips.start(routes.store.get().routes.find(({ stops }) => stops.length));
