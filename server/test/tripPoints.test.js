@@ -154,3 +154,15 @@ test('a mark that commits while an upload is being decided is not overwritten', 
   assert.ok(!(await bus.told(0)).includes('boarded'));
   assert.equal((await bus.seqs()).length, bus.seq);
 });
+
+test('an upload that races nobody takes no lock, whether it moves the bus or passes a stop', async (t) => {
+  const bus = await startBus(site);
+  const { mock } = t.mock.method(site.pool.Client.prototype, 'query');
+  await bus.send(bus.fix(0).fix(20).batch());
+  await bus.send(bus.fix(600, 0, { afterMs: 60_000 }).batch());
+  const statements = mock.calls.map(({ arguments: [query] }) => query.name ?? query);
+  assert.deepEqual(
+    statements.filter((statement) => /^write |for update of k/.test(statement)),
+    ['write moves', 'write outcomes']
+  );
+});

@@ -1,25 +1,29 @@
-import { readTrack } from '@majung/rules/progress';
-
 import { alertCtes, concernsOf } from './concerns.js';
 import { noticeCtes } from '../notices/queue.js';
 
 // Everything hangs on `written`: the trips that still have the revision that their step read.
 // A trip that someone else holds is passed over, so this never waits for one and cannot deadlock.
+// Without the array, the planner would read all of `tracks` to join a few steps to it.
 const TRACKS_AND_POINTS = `
+  steps as (
+    select * from json_to_recordset($1) s (
+      key int, revision int, "highestSeq" int, track json, "clockAheadMs" float8, "heardAt" float8,
+      "positionAt" float8, "lastPointAt" float8, "finishedAt" float8
+    )
+  ),
   written as (
     update tracks k set
       revision = k.revision + 1, highest_seq = s."highestSeq", track = s.track,
       clock_ahead_ms = s."clockAheadMs", heard_at = from_epoch_ms(s."heardAt"),
       position_at = from_epoch_ms(s."positionAt"), last_point_at = from_epoch_ms(s."lastPointAt"),
       finished_at = from_epoch_ms(s."finishedAt")
-    from json_to_recordset($1) s (
-      key int, revision int, "highestSeq" int, track json, "clockAheadMs" float8, "heardAt" float8,
-      "positionAt" float8, "lastPointAt" float8, "finishedAt" float8
-    )
-    where k.trip_key = (
-      select trip_key from tracks where trip_key = s.key and revision = s.revision
-      for update skip locked
-    )
+    from steps s
+    where k.trip_key = s.key and k.trip_key = any(array(
+      select (
+        select trip_key from tracks where trip_key = steps.key and revision = steps.revision
+        for update skip locked
+      ) from steps
+    ))
     returning k.trip_key
   ),
   stored_points as (
@@ -92,7 +96,7 @@ const trackRow = ({ after }) => ({
   heardAt: after.heardAt,
   positionAt: after.positionAt,
   lastPointAt: after.lastPointAt,
-  finishedAt: readTrack(after.plan, after.progress.track).finishedAt,
+  finishedAt: after.progress.track.finishedAt,
 });
 
 const outcomeRows = ({ before, after, outcome }) => {
