@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import { attempt } from './attempt.js';
 import { CLAIM_MS, claim, renew, settle } from './claims.js';
@@ -8,6 +8,8 @@ const MOST_IN_FLIGHT = 200;
 const POLL_MS = 500;
 // The least time between turns, so that under load each statement serves many messages.
 const GATHER_MS = 60;
+// A turn's messages leave in up to this many waves, and uploads are answered in between.
+const WAVES = 10;
 
 /**
  * Delivers the rows of a queue, and returns its stop. Each turn settles the attempts that have
@@ -50,7 +52,9 @@ export const startCourier = (services, queue) => {
       renewedAt = now;
     }
     const rows = await claim(pool, queue, { now, held, limit: MOST_IN_FLIGHT - held.length });
-    for (const row of rows) flights.set(row.key, fly(row));
+    for (const size = Math.ceil(rows.length / WAVES); rows.length > 0; await yieldTurn()) {
+      for (const row of rows.splice(0, size)) flights.set(row.key, fly(row));
+    }
   };
 
   const report = (err) => log.error({ err, queue: queue.table }, 'delivery failed');
