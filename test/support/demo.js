@@ -5,8 +5,8 @@ import { openProduct } from './product.js';
 import { fillWithAcademy } from '../../dev/demo/fill.js';
 
 /** The product with the made-up academy, for one test. The test fails if any phone's app throws. */
-export const openDemo = async (test, siteOptions) => {
-  const product = await openProduct(siteOptions);
+export const openDemo = async (test) => {
+  const product = await openProduct();
   const phones = [];
   test.after(async () => {
     await product.close();

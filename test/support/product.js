@@ -19,8 +19,8 @@ const enlargeText = (percent) => {
 };
 
 /** The whole product: the real server on a scratch database, the app's web bundle, and Chromium. */
-export const openProduct = async (siteOptions) => {
-  const site = await openSite(siteOptions);
+export const openProduct = async (openServer = openSite) => {
+  const site = await openServer();
   const browser = await launchChromium();
   let target = site.url;
   const front = await openFront({ port: 0, pages: express.static(BUNDLE), targetOf: () => target });

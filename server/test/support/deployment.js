@@ -24,20 +24,21 @@ export const deploy = async (via = (url) => url) => {
 
   const database = await createScratchDatabase();
   const appSecret = randomBytes(32).toString('hex');
-  const server = await spawnServer({
+  const env = {
     DATABASE_URL: await via(database.url),
     APP_SECRET: appSecret,
     PUBLIC_URL: 'https://bus.example.com',
     SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
     SMS_GATEWAY_SECRET: appSecret,
-  });
+  };
+  const server = await spawnServer(env);
   const pool = createPool(database.url, createLog('error'));
   const clock = { now: Date.now };
   const services = { config: { appSecret }, pool, clock, tokens: createTokens(appSecret, clock) };
   return {
     ...server,
     ...createPeople(server.url, services),
-    ...{ pool, clock, texts },
+    ...{ env, pool, clock, texts },
     async close() {
       await server.stop();
       gateway.close();
