@@ -1,6 +1,5 @@
 export default {
   ko: {
-    alertChannel: '메시지와 운행 알림',
     allowAlerts: '알림을 켜면 메시지와 확인할 일을 바로 알려 드려요.',
     setUp: '기사님, 노선, 학생 순서로 등록하면 첫 운행을 시작할 수 있어요.',
     beginSetUp: '등록 시작하기',
@@ -68,7 +67,6 @@ export default {
     noTripsWith: '이날 ‘%{student}’ 학생의 운행은 없어요.',
   },
   en: {
-    alertChannel: 'Messages and trip alerts',
     allowAlerts: 'Turn on notifications to hear of messages and alerts at once.',
     setUp: 'Add a driver, then a route, then your students, and the first trip can start.',
     beginSetUp: 'Set up',

@@ -6,6 +6,7 @@ export default {
     close: '메시지 닫기',
     from: { director: '원장님', driver: '%{name} 기사님', parent: '%{name} 보호자' },
     spoken: '원장님 메시지예요. %{text}',
+    spokenFailure: '메시지를 보내지 못했어요. %{text}',
     alerts: {
       not_boarded: '타지 않은 학생이 있어요',
       stop_skipped: '정류장을 지나쳤어요',
@@ -46,6 +47,7 @@ export default {
     close: 'Close messages',
     from: { director: 'Director', driver: 'Driver %{name}', parent: 'Parent of %{name}' },
     spoken: 'Message from the director. %{text}',
+    spokenFailure: 'Your message was not sent. %{text}',
     alerts: {
       not_boarded: 'Not boarded',
       stop_skipped: 'Stop skipped',
