@@ -20,7 +20,7 @@ const toMs = (moment) => new Date(moment).getTime();
 /** Formatters for one language and time zone. A moment is epoch ms or ISO 8601. */
 export const createFormat = (language, timezone) => {
   const { locale, ...patterns } = STYLES[language];
-  const t = (key, values) => translate(language, `common.${key}`, values);
+  const t = (key, values) => translate(language, key, values);
   return {
     /** A moment, or a planned `15:30`, as "3:30 PM". */
     time(value) {
@@ -35,10 +35,10 @@ export const createFormat = (language, timezone) => {
     /** Milliseconds as "45 sec", "24 min" or "1 h 5 min". */
     duration(ms) {
       const seconds = Math.max(0, Math.floor(ms / 1000));
-      if (seconds < 60) return t('seconds', { seconds });
+      if (seconds < 60) return t('common.seconds', { seconds });
       const minutes = Math.floor(seconds / 60);
-      if (minutes < 60) return t('minutes', { minutes });
-      return t('hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+      if (minutes < 60) return t('common.minutes', { minutes });
+      return t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
     },
     /** Metres as "350 m" or "1.2 km". GPS is not good to the metre, so tens are shown. */
     distance(metres) {
@@ -47,7 +47,7 @@ export const createFormat = (language, timezone) => {
     },
     /** How long before `now` a moment was: "3 minutes ago". */
     ago(moment, now) {
-      if (now - toMs(moment) < JUST_NOW_MS) return t('justNow');
+      if (now - toMs(moment) < JUST_NOW_MS) return t('common.justNow');
       const options = { locale, addSuffix: true, roundingMethod: 'floor' };
       return formatDistanceStrict(toMs(moment), now, options);
     },

@@ -8,7 +8,7 @@ export default {
     phone: '휴대폰 번호',
     badPhone: '010-1234-5678처럼 휴대폰 번호를 입력해 주세요.',
     call: '전화',
-    callTo: '%{who}에 전화하기',
+    callTo: '%{who}에 전화',
     share: '다른 앱으로 보내기',
     leave: {
       title: '저장하지 않고 나갈까요?',
