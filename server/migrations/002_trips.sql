@@ -37,6 +37,7 @@ create table trips (
 create unique index one_active_trip_per_driver on trips (driver_id) where state = 'active';
 create unique index one_active_trip_per_route on trips (route_id, day) where state = 'active';
 create index on trips (academy_id, day);
+create index on trips (academy_id, started_at, key);
 create index on trips (academy_id) where state = 'active';
 create index on trips (closed_at) where not points_erased;
 

@@ -15,6 +15,7 @@ export default async ({ demo, openPhone, shot }) => {
   const drivenThrough = dropoff.legs[1].filter(({ to }) => to);
   await phone.drive([...dropoff.legs[0], ...drivenThrough, ...dropoff.legs[2].slice(0, 30)]);
   await director.sees(t('messages.alerts.may_be_aboard'));
+  await director.sees(t('director.next', { name: dropoff.stops[2].name }));
   await shot(director, 'director');
 
   await director.tap(t('messages.alerts.may_be_aboard'));
