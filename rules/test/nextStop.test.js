@@ -57,6 +57,42 @@ test('driving through boards nobody, and skips a stop only if a student is expec
   assert.equal(ride.riders(), 'expected absent');
 });
 
+test('driving through a stop with a small radius boards nobody either, and halting there does', () => {
+  const ride = startRide();
+  for (const stop of ride.plan.stops) stop.radiusM = 25;
+  ride.drive(10).drive(2010).halt().drive(2210);
+  assert.equal(ride.riders(), 'expected boarded expected');
+});
+
+test('the stop beyond one where nobody waits is approached at 500 m, though that one is left out', () => {
+  const bypass = (riders) =>
+    startRide({ stops: [1000, [2000, 900], 3000], riders })
+      .drive(1000)
+      .halt()
+      .drive(2490);
+  assert.equal(bypass('AC').stops(), 'departed approaching pending');
+  assert.equal(bypass('ABC').drive(2900).stops(), 'departed approaching pending');
+
+  const ride = bypass('AC').drive(2510);
+  assert.equal(ride.stops(), 'departed approaching approaching');
+  assert.match(
+    ride.drive(3000).halt().story(),
+    /approaching B, approaching C, skipped B, arrived C$/
+  );
+});
+
+test('after a silence at a stop, it was left when last seen, and the next waits for its 500 m', () => {
+  const ride = startRide().drive(1000).halt();
+  const lastSeenAt = ride.time;
+  ride
+    .wait(50 * 60_000)
+    .fix(1300)
+    .drive(1490);
+  assert.equal(ride.event('departed', 'A').at, lastSeenAt);
+  assert.equal(ride.stops(), 'departed pending pending');
+  assert.equal(ride.drive(1510).stops(), 'departed approaching pending');
+});
+
 const WEAKER_EVIDENCE = {
   'a moment under 15 km/h': (ride) => ride.drive(990).drive(1010, 0, 4),
   'a gap of over 10 s': (ride) => ride.drive(980).fix(1040, 0, { ...MOVING, afterMs: 11_000 }),

@@ -3,7 +3,7 @@
 import { distanceM } from '../geo.js';
 import { fitOfHalt, verdictOnHalt } from './laterStop.js';
 import { arrive, leave } from './stops.js';
-import { continueVisit, isInside, startVisit } from './visit.js';
+import { continueVisit, isInside, leftAt, startVisit } from './visit.js';
 
 const haltedVisit = (index, fix) => ({ ...startVisit(index, fix), mayHaveStopped: true });
 
@@ -21,7 +21,7 @@ export const followUnsureHalt = (turn, fix) => {
   const { index } = track.unsure.visit;
   if (track.unsure.leftAt === null) {
     const visit = continueVisit(track.unsure.visit, plan.stops[index], fix);
-    track.unsure = { ...track.unsure, visit, leftAt: visit.where === 'gone' ? fix.at : null };
+    track.unsure = { ...track.unsure, visit, leftAt: leftAt(visit, fix) };
     if (track.unsure.leftAt === null) return;
   }
   const verdict = verdictOnHalt(turn, { index, place: track.unsure.place }, fix);

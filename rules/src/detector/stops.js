@@ -4,16 +4,17 @@
 import { distanceM } from '../geo.js';
 
 const announce = ({ plan, track, events }, index, event) => {
-  track.statuses = Object.assign([...track.statuses], { [index]: event.type });
+  track.statuses = plan.stops.map((_, i) =>
+    i === index ? event.type : (track.statuses[i] ?? null)
+  );
   events.push({ stopId: plan.stops[index].id, ...event });
 };
 
-/** Announces the next stop, unless that has been done. */
-export const approach = (turn, fix) => {
-  const { next, statuses } = turn.track;
-  if (statuses[next]) return;
-  const awayM = Math.round(distanceM(fix, turn.plan.stops[next]));
-  announce(turn, next, { type: 'approaching', at: fix.at, distanceM: awayM });
+/** Announces the stop at `index`, unless that has been done. */
+export const approach = (turn, index, fix) => {
+  if (turn.track.statuses[index]) return;
+  const awayM = Math.round(distanceM(fix, turn.plan.stops[index]));
+  announce(turn, index, { type: 'approaching', at: fix.at, distanceM: awayM });
 };
 
 /** Skips every stop from the next one up to, and not including, `index`. */
@@ -29,13 +30,14 @@ export const arrive = (turn, visit, fix) => {
   const { lat, lng } = plan.stops[visit.index];
   skipUpTo(turn, visit.index, fix.at);
   if (track.next === visit.index) {
-    approach(turn, fix);
+    approach(turn, visit.index, fix);
     track.next += 1;
   }
   announce(turn, visit.index, { type: 'arrived', at: fix.at });
   track.visits = [...track.visits, visit];
   track.origin = { lat, lng, distanceM: track.motion.distanceM };
   track.unsure = null;
+  track.stopsNear = 0;
   if (track.next === plan.stops.length) track.finishedAt = fix.at;
 };
 

@@ -1,23 +1,23 @@
 // Stop detection: one reducer, (track, point) → (track, events). docs/stop-detection.md says why
 // it decides as it does.
 
-import { distanceM } from '../geo.js';
-import { APPROACH_M } from '../limits.js';
+import { announceApproaches } from './approaches.js';
 import { acceptUnsureHalt, considerHalt, followUnsureHalt } from './halts.js';
 import { AT_REST, isHalted, move } from './motion.js';
 import { NO_SIGNAL, sift } from './signal.js';
-import { approach, arrive, leave, skipUpTo } from './stops.js';
-import { continueVisit, droveThrough, isInside, startVisit } from './visit.js';
+import { arrive, leave, skipUpTo } from './stops.js';
+import { continueVisit, droveThrough, isInside, leftAt, startVisit } from './visit.js';
 
 export const NEW_TRACK = {
   signal: NO_SIGNAL,
   motion: AT_REST,
   next: 0, // The first stop not yet arrived at or skipped.
-  statuses: [], // By stop. Those past the end are pending.
+  statuses: [], // By stop. One without a status is pending.
   servedAt: {}, // By stop: when the bus left after serving it.
   visits: [], // More than one where circles overlap.
   origin: null, // The last stop arrived at, or the start, and the distance driven by then.
   unsure: null, // A halt beside a later stop that may have been a red light.
+  stopsNear: 0, // How many later stops are close by, and nearer than the next.
   finishedAt: null,
 };
 
@@ -25,8 +25,9 @@ const followVisits = (turn, fix) => {
   const { plan, track } = turn;
   track.visits = track.visits.map((visit) => continueVisit(visit, plan.stops[visit.index], fix));
   for (const visit of track.visits.filter(({ where }) => where === 'gone')) {
+    const at = leftAt(visit, fix);
     // A first fix during a visit means that the fixes which arrived there were wrong.
-    leave(turn, visit.index, { at: fix.at, isServed: !fix.isFirst && !droveThrough(visit) });
+    leave(turn, visit.index, { at, isServed: !fix.isFirst && !droveThrough(visit) });
   }
 };
 
@@ -35,13 +36,6 @@ const reachNextStops = (turn, fix) => {
   while (track.next < plan.stops.length && isInside(plan.stops[track.next], fix)) {
     arrive(turn, startVisit(track.next, fix), fix);
   }
-};
-
-const announceNextStop = (turn, fix) => {
-  const { next, statuses } = turn.track;
-  const stop = turn.plan.stops[next];
-  const hasLeftPrevious = next > 0 && statuses[next - 1] !== 'arrived';
-  if (stop && (hasLeftPrevious || distanceM(stop, fix) <= APPROACH_M)) approach(turn, fix);
 };
 
 const followFix = (turn, fix) => {
@@ -55,7 +49,7 @@ const followFix = (turn, fix) => {
   if (track.unsure) followUnsureHalt(turn, fix);
   reachNextStops(turn, fix);
   if (isHalted(track.motion, fix)) considerHalt(turn, fix);
-  announceNextStop(turn, fix);
+  announceApproaches(turn, fix);
 };
 
 /**

@@ -1,7 +1,7 @@
 // One stay at a stop, from the arrival until the bus has surely left.
 
 import { distanceM } from '../geo.js';
-import { EXIT_MARGIN_M } from '../limits.js';
+import { DEFAULT_RADIUS_M, EXIT_MARGIN_M, SILENCE_MS } from '../limits.js';
 
 const THROUGH_FIXES = 3;
 const THROUGH_GAP_MS = 10000;
@@ -18,6 +18,7 @@ export const startVisit = (index, fix) => ({
   fixesInside: 1,
   mayHaveStopped: allowsBoarding(fix),
   where: 'inside',
+  seenAt: fix.at,
 });
 
 const whereIs = (fix, stop, visit) => {
@@ -32,12 +33,21 @@ const whereIs = (fix, stop, visit) => {
 export const continueVisit = (visit, stop, fix) => {
   const where = whereIs(fix, stop, visit);
   const touchesStop = where === 'inside' || visit.where === 'inside';
+  // Three points of a moving bus do not fit into a small circle, so there its margin counts too.
+  const counts = where === 'inside' || (where === 'near' && stop.radiusM < DEFAULT_RADIUS_M);
   return {
     ...visit,
-    fixesInside: Math.min(THROUGH_FIXES, visit.fixesInside + (where === 'inside' ? 1 : 0)),
+    fixesInside: Math.min(THROUGH_FIXES, visit.fixesInside + (counts ? 1 : 0)),
     mayHaveStopped: visit.mayHaveStopped || (touchesStop && allowsBoarding(fix)),
     where,
+    seenAt: where === 'inside' || where === 'near' ? fix.at : visit.seenAt,
   };
+};
+
+/** When the bus left, or null if it has not. After a silence, that is when it was last seen there. */
+export const leftAt = ({ where, seenAt }, fix) => {
+  if (where !== 'gone') return null;
+  return fix.at - seenAt > SILENCE_MS ? seenAt : fix.at;
 };
 
 /** Whether the fixes prove that nobody could have got on or off. */
