@@ -1,4 +1,7 @@
-import { boardingItem, holdOf, noticeCtes } from './queue.js';
+import { distanceM } from '@majung/rules/geo';
+import { readTrack } from '@majung/rules/progress';
+
+import { approachItem, boardingItem, holdOf, noticeCtes } from './queue.js';
 import { reconcile } from './reconcile.js';
 
 const ABOUT = 'trip_key = $1 and student_id = $2 and guardian_id = any($3)';
@@ -26,22 +29,43 @@ const setState = async (client, notices, state) => {
 
 const isApproach = ({ kind }) => kind === 'approaching';
 
+const addNotice = (client, tripKey, item) =>
+  client.query(
+    `with items (trip_key, item) as (values ($1::int, $2::jsonb)), ${noticeCtes('items')} select`,
+    [tripKey, item]
+  );
+
+/** A mark stops an unsent approach. Its undo owes one, while the bus is still on its way. */
+const reviseApproaches = async (client, { tripKey, change, track, ...context }, approaches) => {
+  const inState = (state) => approaches.filter((notice) => notice.state === state);
+  if (change.status !== 'expected') return setState(client, inState('pending'), 'cancelled');
+
+  const { stopId, studentId } = change;
+  const { stops, position } = readTrack(context.plan, track);
+  const index = stops.findIndex(({ id }) => id === stopId);
+  if (stops[index].status !== 'approaching') return;
+  if (approaches.length > 0) return setState(client, inState('cancelled'), 'pending');
+  const event = {
+    stopId,
+    at: position.at,
+    distanceM: distanceM(position, context.plan.stops[index]),
+  };
+  await addNotice(client, tripKey, approachItem(context, event, studentId));
+};
+
 /**
  * Brings what a student's guardians are told in line with a `change` that a mark caused. Call it in
  * the mark's transaction, and publish `outbox` after the commit.
  */
-export const reviseNotices = async (client, { tripKey, change, ...context }) => {
+export const reviseNotices = async (client, context) => {
+  const { tripKey, change } = context;
   const { rows: guardians } = await client.query(
     'select guardian_id as id from guardianships where student_id = $1',
     [change.studentId]
   );
   const guardianIds = guardians.map(({ id }) => id);
   const notices = await lockHistory(client, [tripKey, change.studentId, guardianIds]);
-
-  if (change.status !== 'expected') {
-    const approaches = notices.filter((notice) => isApproach(notice) && notice.state === 'pending');
-    await setState(client, approaches, 'cancelled');
-  }
+  await reviseApproaches(client, context, notices.filter(isApproach));
 
   for (const guardianId of guardianIds) {
     const history = notices.filter((n) => n.guardianId === guardianId && !isApproach(n));
@@ -50,10 +74,7 @@ export const reviseNotices = async (client, { tripKey, change, ...context }) => 
     await setState(client, resume, 'pending');
     if (!add) continue;
     const item = boardingItem(context, change, add);
-    await client.query(
-      `with items (trip_key, item) as (values ($1::int, $2::jsonb)), ${noticeCtes('items')} select`,
-      [tripKey, { ...item, guardian_id: guardianId }]
-    );
+    await addNotice(client, tripKey, { ...item, guardian_id: guardianId });
   }
 };
 

@@ -35,7 +35,8 @@ export const boardingItem = (context, change, kind = change.status) => ({
   marked_by: change.markedBy,
 });
 
-const approachItem = (context, { stopId, at, distanceM }, studentId, left) => {
+/** The item that tells of an approach. It is born expired if it is old, or its stop has been `left`. */
+export const approachItem = (context, { stopId, at, distanceM }, studentId, left) => {
   const item = noticeItem(context, { studentId, stopId, at });
   return {
     ...item,

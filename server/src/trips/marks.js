@@ -33,7 +33,8 @@ const takeMark = async (client, trip, user, mark, now) => {
   const sentAt = (fromElsewhere ? null : mark.sentAt) ?? phoneTime(trip, now);
   // A director's mark is made online, and its time is not on the clock of the trip's phone.
   const ageOf = (at) => (fromElsewhere && at === mark.at ? 0 : Math.max(0, sentAt - at));
-  for (const change of changes) await reviseNotices(client, { tripKey, plan, change, now, ageOf });
+  const context = { tripKey, plan, track: progress.track, now, ageOf };
+  for (const change of changes) await reviseNotices(client, { ...context, change });
   if (fromElsewhere) {
     await client.query('update trips set marks_version = marks_version + 1 where key = $1', [
       tripKey,
