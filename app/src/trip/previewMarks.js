@@ -4,14 +4,16 @@ import { ignore, untilDone } from '../promises.js';
 import { openShelf } from '../shelf.js';
 import { createStore } from '../store.js';
 
-/** Marks made on Trip Preview. They hold for one driver, route and day, until Start takes them. */
+const OFF_THE_BUS = ['absent', 'not_boarded'];
+
+/** Marks made on Trip Preview. They hold for one driver, route and day. */
 export const createPreviewMarks = ({ services, session }) => {
   const shelf = openShelf(services.storage, 'phone');
   const store = createStore({ owner: null, byRoute: {} });
 
-  const owner = () => {
+  const owner = (at = services.clock.now()) => {
     const { user } = session.store.get();
-    return user && `${user.id} ${dayIn(user.timezone, services.clock.now())}`;
+    return user && `${user.id} ${dayIn(user.timezone, at)}`;
   };
   /** Today's marks: by route, each student's status. */
   const current = () => (store.get().owner === owner() ? store.get().byRoute : {});
@@ -25,7 +27,17 @@ export const createPreviewMarks = ({ services, session }) => {
     store,
     current,
     load: untilDone(async () => store.set((await shelf.read('previewMarks')) ?? {})),
-    clear: (routeId) => put(routeId, {}),
+    /**
+     * If the route is started again today, whoever the driver marked off this trip is still not
+     * aboard. They count as absent then, so that no parent is told twice.
+     */
+    async carryOver({ kind, routeId, startedAt, endedBy, progress }) {
+      if (kind !== 'service' || owner(startedAt) !== owner()) return;
+      const marks = Object.entries(progress.boardings)
+        .filter(([, { status, markedBy }]) => markedBy === 'driver' && OFF_THE_BUS.includes(status))
+        .map(([id, { status }]) => [id, endedBy === 'refused' ? status : 'absent']);
+      await put(routeId, Object.fromEntries(marks));
+    },
     /** The status `expected` takes a mark back. */
     mark(routeId, studentId, status) {
       const { [studentId]: old, ...others } = current()[routeId] ?? {};

@@ -72,8 +72,14 @@ const withEnd = (plan, progress, { endedAt, endedBy }) =>
 export const takeMark = (trip, mark) => {
   const { progress, changes, refusal } = withMark(trip.plan, trip.progress, mark);
   if (refusal) throw new Refusal(refusal);
+  if (changes.length === 0) return;
+  // A mistake that is mended before it goes up must not reach a parent. Only a first mark can be
+  // left out: the server times the undo window from each of the others.
+  const mistake = trip.calls.find((call) => call.isFirst && call.body.studentId === mark.studentId);
+  const isFirst = Boolean(mistake) || !trip.progress.boardings[mark.studentId].markedBy;
+  trip.calls = trip.calls.filter((call) => call !== mistake);
+  trip.calls.push({ what: 'mark', body: mark, isFirst: isFirst && mark.status !== 'expected' });
   trip.progress = progress;
-  if (changes.length > 0) trip.calls.push({ what: 'mark', body: mark });
 };
 
 /** Ends the trip from this phone: by the `driver`, or by the `phone` itself. */

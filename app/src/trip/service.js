@@ -8,7 +8,8 @@ const planOf = ({ name, number, direction, pathPolyline, stops, students }) => (
 });
 
 /** The driver's taps on a run with students. Each resolves once it would survive a killed app. */
-export const createServiceActions = ({ services }, { begin, change, previewMarks, timeOf }) => {
+export const createServiceActions = ({ services }, parts) => {
+  const { begin, change, previewMarks, shown, timeOf } = parts;
   const { clock, newId } = services;
 
   const tripOn = (route, driverId) => {
@@ -26,10 +27,7 @@ export const createServiceActions = ({ services }, { begin, change, previewMarks
 
   return {
     markBeforeStart: previewMarks.mark,
-    async start(route) {
-      await begin((driverId) => tripOn(route, driverId));
-      await previewMarks.clear(route.id);
-    },
+    start: (route) => begin((driverId) => tripOn(route, driverId)),
     /** The status `expected` undoes a mark. */
     mark: (studentId, status) =>
       change((trip) => takeMark(trip, { id: newId(), studentId, status, at: timeOf(trip) })),
@@ -40,6 +38,11 @@ export const createServiceActions = ({ services }, { begin, change, previewMarks
           endHere(trip, { endedBy: 'driver', endedAt: timeOf(trip), seatsChecked });
       }),
     /** Leaves the summary. What has not gone up yet stays queued. */
-    dismiss: () => change((trip) => (trip.dismissed = Boolean(trip.endedBy))),
+    async dismiss() {
+      const trip = shown();
+      if (!trip?.endedBy) return;
+      await previewMarks.carryOver(trip);
+      await change(() => (trip.dismissed = true), trip);
+    },
   };
 };
