@@ -92,12 +92,12 @@ test('a new route is recorded, approved and then driven', async (t) => {
   await save(phone);
 
   await office.tap(/주말 특강.*2 stops/);
-  await office.tap('Approve');
+  await office.confirm('recording.approve');
   await office.sees('Choose pickup or drop-off.');
   await office.choose('radio', 'Pickup');
   await office.fill('Start time', '930');
   for (const day of ['Sat', 'Sun']) await office.choose('checkbox', day);
-  await office.tap('Approve');
+  await office.page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
 
   await phone.sees(/9:30\sAM · Pickup/);
   await startTrip(phone, { name: '주말 특강', road });

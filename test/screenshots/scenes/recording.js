@@ -36,6 +36,9 @@ export default async ({ demo, openPhone, shot }) => {
   await director.sees(t('recording.pending', { total: 2 }));
   await director.tap('토요 특강');
   await shot(director, 'approval-new');
+  await director.tap(t('recording.approve.label'));
+  await shot(director, 'approval-details');
+  await director.tap(t('common.cancel'));
   await director.confirm('recording.reject');
   await director.tap(pickup.name);
   await director.sees(t('recording.unplaced'));

@@ -11,6 +11,8 @@ import { BOARDING_LOOKS } from '../Shared/statusLooks.js';
 const MarkDialog = ({ student, status, statuses, action, onClose, children }) => {
   const t = useT();
   const choices = statuses.filter((choice) => choice !== status);
+  const wasServed = status === 'boarded' || status === 'alighted';
+  const effectOf = (choice) => (wasServed && choice !== 'expected' ? `corrects.${choice}` : choice);
   return (
     <Dialog
       title={student.name}
@@ -28,7 +30,7 @@ const MarkDialog = ({ student, status, statuses, action, onClose, children }) =>
             />
           }
           title={t(`driving.mark.${choice}`)}
-          detail={t(`driving.markEffect.${choice}`)}
+          detail={t(`driving.markEffect.${effectOf(choice)}`)}
           disabled={action.busy}
           onPress={() => action.run(choice, onClose)}
         />

@@ -48,6 +48,10 @@ export default {
       boarded: '탄 것을 확인했어요. 보호자에게 알려요.',
       alighted: '내린 것을 확인했어요. 보호자에게 알려요.',
       expected: '버스 위치에 따라 자동으로 기록해요.',
+      corrects: {
+        absent: '오늘 안 타기로 한 학생이에요. 정정 알림이 바로 가요.',
+        not_boarded: '타야 하는데 안 탔어요. 정정 알림이 바로 가요.',
+      },
     },
     correctionFollows: '이미 나간 알림과 달라지면 보호자에게 정정 알림을 보내요.',
     locked: {
@@ -149,6 +153,10 @@ export default {
       boarded: 'Seen getting on. Parents are told.',
       alighted: 'Seen getting off. Parents are told.',
       expected: 'The bus’s position decides again.',
+      corrects: {
+        absent: 'Not riding today. Parents get a correction now.',
+        not_boarded: 'Due, but not on the bus. Parents get a correction now.',
+      },
     },
     correctionFollows: 'If a change contradicts a notice already sent, parents get a correction.',
     locked: {

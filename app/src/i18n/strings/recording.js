@@ -41,7 +41,11 @@ export default {
       rejected: '‘%{name}’ 기록이 반려됐어요. 원장님께 확인해 주세요.',
     },
     pending: '승인할 경로 %{total}건',
-    approve: '승인',
+    approve: {
+      label: '승인',
+      title: '언제 운행하나요?',
+      text: '나중에 학원 관리에서 바꿀 수 있어요.',
+    },
     reject: {
       label: '반려',
       title: '이 기록을 반려할까요?',
@@ -93,7 +97,11 @@ export default {
       rejected: 'Your recording of “%{name}” was rejected. Ask the director why.',
     },
     pending: 'Recordings to approve (%{total})',
-    approve: 'Approve',
+    approve: {
+      label: 'Approve',
+      title: 'When does it run?',
+      text: 'You can change this later, in Academy.',
+    },
     reject: {
       label: 'Reject',
       title: 'Reject this recording?',

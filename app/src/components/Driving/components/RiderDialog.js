@@ -22,9 +22,6 @@ const RiderDialog = ({ plan, student, boarding, status, onClose }) => {
       action={mark}
       onClose={onClose}>
       {!isAllowed && <Text tone="muted">{t(`driving.locked.${boarding.markedBy}`)}</Text>}
-      {isAllowed && status === servedStatus(plan.direction) && (
-        <Text tone="muted">{t('driving.correctionFollows')}</Text>
-      )}
     </MarkDialog>
   );
 };

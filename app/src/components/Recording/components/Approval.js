@@ -1,21 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { decodePath } from '@majung/rules/path';
-import { newRouteDetails } from '@majung/rules/recordingInputs';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
+import ApproveNewRoute from './ApproveNewRoute.js';
 import Placements from './Placements.js';
 import RecordingMap from './RecordingMap.js';
 import { useFormat, useT } from '../../../state/language.js';
 import { useServerAction } from '../../../state/server.js';
-import RouteFields from '../../Academy/components/RouteFields.js';
-import { NEW_ROUTE } from '../../Academy/newRoute.js';
 import Button from '../../Shared/Button.js';
 import ButtonPair from '../../Shared/ButtonPair.js';
 import Confirm from '../../Shared/Confirm.js';
 import Failure from '../../Shared/Failure.js';
-import Inset from '../../Shared/Inset.js';
 import MapScreen from '../../Shared/MapScreen.js';
 import RouteCircle from '../../Shared/RouteCircle.js';
 import SheetHeading from '../../Shared/SheetHeading.js';
@@ -25,12 +20,8 @@ const Approval = ({ recording, drivers }) => {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, name, driverId, routeNumber, route, stops, matches, pathPolyline } = recording;
+  const { id, name, routeNumber, route, stops, matches, pathPolyline } = recording;
   const places = useMemo(() => decodePath(pathPolyline), [pathPolyline]);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newRouteDetails),
-    defaultValues: { ...NEW_ROUTE, name, driverId },
-  });
 
   // By student: the `order` of a new stop, or null for no ride.
   const [chosen, setChosen] = useState({});
@@ -42,7 +33,6 @@ const Approval = ({ recording, drivers }) => {
 
   const reject = useServerAction((api) => api.post(`/recordings/${id}/reject`));
   const approve = useServerAction((api, body) => api.post(`/recordings/${id}/approve`, body));
-  const approveWith = (body) => approve.run(body, navigation.goBack);
 
   return (
     <MapScreen
@@ -66,21 +56,25 @@ const Approval = ({ recording, drivers }) => {
           <Failure error={approve.error} />
           <ButtonPair>
             <Confirm danger topic="recording.reject" action={reject} onDone={navigation.goBack} />
-            <Button
-              icon="check"
-              label={t('recording.approve')}
-              busy={approve.busy}
-              disabled={students.some(({ order }) => order === undefined)}
-              onPress={route ? () => approveWith({ placements }) : handleSubmit(approveWith)}
-            />
+            {route ? (
+              <Button
+                icon="check"
+                label={t('recording.approve.label')}
+                busy={approve.busy}
+                disabled={students.some(({ order }) => order === undefined)}
+                onPress={() => approve.run({ placements }, navigation.goBack)}
+              />
+            ) : (
+              <ApproveNewRoute
+                recording={recording}
+                drivers={drivers}
+                approve={approve}
+                onDone={navigation.goBack}
+              />
+            )}
           </ButtonPair>
         </>
       }>
-      {!route && (
-        <Inset>
-          <RouteFields control={control} drivers={drivers} />
-        </Inset>
-      )}
       <Placements
         recording={recording}
         students={students}
