@@ -1,6 +1,7 @@
 import { email, name } from '@majung/rules/academyInputs';
 import { phoneNumber, uuid } from '@majung/rules/inputs';
 import { InvalidArgumentError, program } from 'commander';
+import { resolve } from 'node:path';
 
 import { createAcademy } from './src/academy/createAcademy.js';
 import { listAcademies, resetDirectorPin } from './src/academy/directors.js';
@@ -98,7 +99,9 @@ program
   .option('--sheet <name>', 'which sheet to read, if several hold a roster')
   .option('--dry-run', 'check the file and report, but change nothing')
   .action(
-    withServices(async (services, path, { academy, ...options }) => {
+    withServices(async (services, file, { academy, ...options }) => {
+      // npm runs a script in the project's root, wherever the command was typed.
+      const path = resolve(process.env.INIT_CWD ?? '', file);
       // Loaded here, so that the other commands start without the spreadsheet readers.
       const { importRoster } = await import('./src/roster/importRoster.js');
       console.log(await importRoster(services, { academyId: academy, path, ...options }));

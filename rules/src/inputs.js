@@ -39,7 +39,7 @@ export const pin = z
 export const signInInput = z.object({ phone: phoneNumber, pin });
 
 /** An id, in the lower case that PostgreSQL answers with. */
-export const uuid = z.guid().toLowerCase();
+export const uuid = z.guid('must be an id, which is a UUID').toLowerCase();
 
 /** One of the two languages that Majung speaks. */
 export const language = z.enum(['ko', 'en']);

@@ -104,7 +104,25 @@ test('of two sheets with a roster, one must be chosen', async () => {
   assert.deepEqual(await roster.students(), STORED);
 });
 
+test('the report names a column of mobile numbers that was not read', async () => {
+  const rows = [
+    [...HEADER, '학년', '보호자 연락처(부)'],
+    [...ROWS[0], '3', '01077778888'],
+  ];
+  assert.match(await roster.takeFile('a.csv', csv(rows)), /not read.*\n {2}보호자 연락처\(부\)$/);
+});
+
 const UNREADABLE = [
+  [
+    'a.csv',
+    csv([HEADER.toSpliced(2, 0, ''), ROWS[0].toSpliced(2, 0, '01077778888')]),
+    /Row 2: "01077778888" has no heading/,
+  ],
+  ...['〃', '상동', '#N/A', '김하준, 김하린'].map((name) => [
+    'a.csv',
+    csv([HEADER, ROWS[0].with(0, name)]),
+    new RegExp(`"${name}" is not one name`),
+  ]),
   ['a.csv', '', /no column 학생 이름/],
   ['a.csv', csv([HEADER]), /no student under the header/],
   ['a.csv', csv(CLEAN.map((cells) => cells.slice(0, 3))), /no column 정류장 \(stop\)\.$/],

@@ -5,6 +5,9 @@ import { HEADINGS, findHeader, readHeader } from './header.js';
 
 const MOST_ROWS = 20_000;
 
+// A ditto mark, a spreadsheet's error such as #N/A, or several names.
+const NOT_ONE_NAME = /^\P{L}*$|^상동$|^#|[가-힣]{2}\s*[,/·]\s*[가-힣]{2}/u;
+
 const columnName = (field) => `${HEADINGS[field][0]} (${HEADINGS[field][1]})`;
 
 const chooseSheet = (sheets, wanted) => {
@@ -44,14 +47,35 @@ const readEntry = (cells, fields) => {
   if (/[?\uFFFD]/.test(student)) {
     return { problem: `"${student}" lost letters when it was saved. Save the roster as .xlsx.` };
   }
+  if (NOT_ONE_NAME.test(student)) {
+    return {
+      problem: `"${student}" is not one name. Give each child a row, with the name written out.`,
+    };
+  }
   const { phones, problem } = readPhones(under('phones'));
   if (problem) return { problem: `"${under('phones')}" ${problem}.` };
   return { student, phones, route: under('route'), stop: under('stop') };
 };
 
+/** A guardian who is passed over is never texted, so no mobile number is left out in silence. */
+const findUnreadColumns = (rows, headings, fields) => {
+  const unread = new Set();
+  for (const { row, cells } of rows) {
+    for (const [i, text] of cells.entries()) {
+      if (fields[i] || !readPhones(text).phones) continue;
+      if (headings[i]) unread.add(headings[i]);
+      else if (i < fields.length)
+        throw new Error(
+          `Row ${row}: "${text}" has no heading. Give its column one, unmerged, like "보호자 연락처 2".`
+        );
+    }
+  }
+  return [...unread];
+};
+
 /**
- * The rows of the roster among `sheets`, numbered as a spreadsheet shows them. Each is
- * `{row, student, phones, route, stop}` or `{row, problem}`.
+ * The roster among `sheets`: the `unread` columns that hold mobile numbers, and its `entries`, each
+ * `{row, student, phones, route, stop}` or `{row, problem}`, numbered as a spreadsheet shows them.
  */
 export const readEntries = (sheets, wanted) => {
   const { data, index, fields } = chooseSheet(sheets, wanted);
@@ -62,7 +86,8 @@ export const readEntries = (sheets, wanted) => {
   if (rows.length === 0) throw new Error('There is no student under the header.');
   if (rows.length > MOST_ROWS) throw new Error(`The roster has over ${MOST_ROWS} rows. Split it.`);
   // A roster laid out for printing repeats its header on each page.
-  return rows
+  const entries = rows
     .filter(({ cells }) => readHeader(cells).missing.length > 0)
     .map(({ row, cells }) => ({ row, ...readEntry(cells, fields) }));
+  return { entries, unread: findUnreadColumns(rows, data[index].map(textOf), fields) };
 };

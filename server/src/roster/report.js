@@ -12,7 +12,8 @@ export const describeProblems = (problems) =>
   ].join('\n');
 
 /** What an import changed, or would change, with what a person should look over. */
-export const describeImport = ({ rowCount, students, guardianships, rides, namesakes }, dryRun) => {
+export const describeImport = (plan, dryRun) => {
+  const { rowCount, students, guardianships, rides, namesakes, unread } = plan;
   const moves = rides.filter(({ from }) => from);
   const added = [
     counted(students.length, 'student'),
@@ -32,6 +33,10 @@ export const describeImport = ({ rowCount, students, guardianships, rides, names
     ...section(
       'Taken as different children, since they have no guardian in common:',
       namesakes.flat().map((child) => `${child.name} (${whichChild(child)})`)
+    ),
+    ...section(
+      'These columns hold mobile numbers and were not read. For guardians, head them "보호자 연락처 2":',
+      unread
     ),
   ].join('\n');
 };
