@@ -47,7 +47,8 @@
         </details>
       </form>
       <p class="note">
-        The academy, its people and its streets are made up. No text leaves this computer.
+        The academy, its people and its streets are made up. No text leaves this computer. At 5× and
+        20× the phone's clock runs fast too, so the times in the texts are off.
       </p>
     </aside>
 

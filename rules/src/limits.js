@@ -21,6 +21,9 @@ export const DEFAULT_RADIUS_M = 50;
 export const EXIT_MARGIN_M = 30;
 export const UNDO_WINDOW_MS = 2 * MINUTE;
 export const APPROACH_LIFE_MS = 2 * MINUTE;
+// Within this, a text names the phone's own time, and so agrees with the trip's record. A phone
+// that is further out has a wrong clock, and only the age that it reports is believed.
+export const CLOCKS_AGREE_MS = MINUTE;
 
 // Messages
 export const MESSAGE_MAX_LENGTH = 1000;

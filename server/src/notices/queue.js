@@ -1,10 +1,6 @@
-import { APPROACH_LIFE_MS, UNDO_WINDOW_MS } from '@majung/rules/limits';
+import { APPROACH_LIFE_MS, CLOCKS_AGREE_MS, UNDO_WINDOW_MS } from '@majung/rules/limits';
 
 import { GIVE_UP_AFTER_MS } from '../channels/retries.js';
-
-// Within this, a text names the phone's own time, and so agrees with the trip's record. A phone
-// that is further out has a wrong clock, and only the age that it reports is believed.
-const CLOCKS_AGREE_MS = 60_000;
 
 const iso = (ms) => new Date(ms).toISOString();
 

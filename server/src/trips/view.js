@@ -24,7 +24,7 @@ export const boardingJson = (trip, studentId) => {
 const tripJson = (trip) => {
   const { id, plan, progress } = trip;
   const { position, distanceM, stops, nextStopId } = readTrack(plan, progress.track);
-  const { key, revision, closedAt, clockAheadMs, permissionLost, ...shown } = trip;
+  const { key, revision, closedAt, permissionLost, ...shown } = trip;
   return {
     ...shown,
     startedAt: iso(trip.startedAt),

@@ -98,7 +98,8 @@ export default {
       absent: '오늘 결석',
       markAbsent: '오늘 결석으로 표시',
       undoAbsent: '결석 취소',
-      absentNote: '기사님 화면에 결석으로 나오고, 오늘 남은 승하차 알림은 보내지 않아요.',
+      absentNote:
+        '기사님 화면에 결석으로 나오고, 오늘 남은 승하차 알림은 보내지 않아요. 이미 기록된 승하차는 그 운행 화면에서 고쳐 주세요.',
       stops: '타고 내리는 곳',
       noStops: '정류장 없음',
       noStopsNote: '정류장을 정해야 알림을 보낼 수 있어요.',
@@ -240,7 +241,8 @@ export default {
       absent: 'Absent today',
       markAbsent: 'Mark absent today',
       undoAbsent: 'Cancel the absence',
-      absentNote: 'Drivers see the absence, and no more notices go out today.',
+      absentNote:
+        'Drivers see the absence, and today’s remaining stops send no notice. A boarding or drop-off already recorded is corrected on its trip.',
       stops: 'Stops',
       noStops: 'No stop',
       noStopsNote: 'Notices begin once the student has a stop.',

@@ -64,6 +64,8 @@ export default {
     dayBefore: '전날',
     dayAfter: '다음 날',
     noTripsOn: '이날은 운행이 없어요.',
+    clockAhead: '정류장 시각은 기사님 휴대폰 시계 기준이고, 이 시계는 %{by} 빨라요.',
+    clockBehind: '정류장 시각은 기사님 휴대폰 시계 기준이고, 이 시계는 %{by} 느려요.',
     noTripsWith: '이날 ‘%{student}’ 학생의 운행은 없어요.',
   },
   en: {
@@ -131,6 +133,8 @@ export default {
     dayBefore: 'The day before',
     dayAfter: 'The day after',
     noTripsOn: 'No trips on this day.',
+    clockAhead: 'The stops’ times are from the driver’s phone, whose clock is %{by} fast.',
+    clockBehind: 'The stops’ times are from the driver’s phone, whose clock is %{by} slow.',
     noTripsWith: 'No trip on this day carried “%{student}”.',
   },
 };

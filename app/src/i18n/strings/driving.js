@@ -43,13 +43,13 @@ export default {
       expected: '표시 되돌리기',
     },
     markEffect: {
-      absent: '오늘 안 타기로 한 학생이에요. 알림은 가지 않아요.',
+      absent: '이번 운행에 안 타는 학생이에요. 알림은 가지 않아요.',
       not_boarded: '타야 하는데 안 탔어요. 2분 뒤 보호자에게 알려요.',
       boarded: '탄 것을 확인했어요. 보호자에게 알려요.',
       alighted: '내린 것을 확인했어요. 보호자에게 알려요.',
       expected: '버스 위치에 따라 자동으로 기록해요.',
       corrects: {
-        absent: '오늘 안 타기로 한 학생이에요. 정정 알림이 바로 가요.',
+        absent: '이번 운행에 안 타는 학생이에요. 정정 알림이 바로 가요.',
         not_boarded: '타야 하는데 안 탔어요. 정정 알림이 바로 가요.',
       },
     },
@@ -148,13 +148,13 @@ export default {
       expected: 'Undo the mark',
     },
     markEffect: {
-      absent: 'Not riding today. No notice goes out.',
+      absent: 'Not riding on this trip. No notice goes out.',
       not_boarded: 'Due, but not on the bus. Parents are told in 2 minutes.',
       boarded: 'Seen getting on. Parents are told.',
       alighted: 'Seen getting off. Parents are told.',
       expected: 'The bus’s position decides again.',
       corrects: {
-        absent: 'Not riding today. Parents get a correction now.',
+        absent: 'Not riding on this trip. Parents get a correction now.',
         not_boarded: 'Due, but not on the bus. Parents get a correction now.',
       },
     },

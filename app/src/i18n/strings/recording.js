@@ -29,7 +29,8 @@ export default {
       text: '마친 뒤에는 정류장을 더 표시할 수 없어요. 마지막 정류장까지 표시했는지 확인해 주세요.',
     },
     review: '기록 확인',
-    saveHint: '저장하면 원장님께 승인을 요청해요.',
+    saveHint:
+      '정류장을 눌러 보호자가 알아볼 이름을 붙여 주세요. 저장하면 원장님께 승인을 요청해요.',
     discard: {
       label: '버리기',
       title: '이 기록을 버릴까요?',
@@ -85,7 +86,8 @@ export default {
       text: 'No more stops can be marked afterwards. Make sure that the last one is in.',
     },
     review: 'Review the recording',
-    saveHint: 'Save sends it to the director for approval.',
+    saveHint:
+      'Tap each stop to give it a name that parents know. Save sends it to the director for approval.',
     discard: {
       label: 'Discard',
       title: 'Discard this recording?',

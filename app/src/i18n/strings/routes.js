@@ -5,12 +5,13 @@ export default {
     checkAgain: '다시 확인',
     notLoaded: '노선을 불러오지 못했어요. 인터넷 연결을 확인해 주세요.',
     offline: '연결이 끊겨 저장해 둔 노선을 보여 드려요. 운행은 그대로 시작할 수 있어요.',
+    missedOther: '오늘 다른 운행에 안 탔어요',
     gone: '이 노선은 오늘 배정에서 빠졌어요.',
     record: '새 노선 기록',
     needsRecording: '경로 기록 필요',
     startTrip: '운행 시작',
     markHint: {
-      pickup: '오늘 안 타는 학생은 이름을 눌러 주세요.',
+      pickup: '이번 운행에 안 타는 학생은 이름을 눌러 주세요.',
       dropoff: '버스에 안 탄 학생은 출발 전에 이름을 눌러 주세요.',
     },
     elsewhere: {
@@ -30,12 +31,13 @@ export default {
     checkAgain: 'Check again',
     notLoaded: 'Your routes could not be loaded. Check your connection.',
     offline: 'No connection, so these are your saved routes. You can still start a trip.',
+    missedOther: 'Off another trip today',
     gone: 'This route is no longer yours for today.',
     record: 'Record new route',
     needsRecording: 'Needs recording',
     startTrip: 'Start Trip',
     markHint: {
-      pickup: 'Tap anyone who is not riding today.',
+      pickup: 'Tap anyone who is not riding on this trip.',
       dropoff: 'Before you start, tap anyone who is not aboard.',
     },
     elsewhere: {

@@ -1,9 +1,11 @@
 import { servedStatus } from '@majung/rules/boarding';
+import { CLOCKS_AGREE_MS } from '@majung/rules/limits';
 import { useState } from 'react';
 
 import NoticeList from './NoticeList.js';
 import { useCorrection, useTripNotices } from '../../../state/director.js';
 import { useFormat, useT } from '../../../state/language.js';
+import Inset from '../../Shared/Inset.js';
 import Loaded from '../../Shared/Loaded.js';
 import Note from '../../Shared/Note.js';
 import SectionTitle from '../../Shared/SectionTitle.js';
@@ -17,7 +19,7 @@ import StudentRow from '../../Trip/StudentRow.js';
 const TripRecord = ({ trip }) => {
   const t = useT();
   const format = useFormat();
-  const { plan, progress, stops, events } = trip;
+  const { plan, progress, stops, events, clockAheadMs } = trip;
   const notices = useTripNotices(trip.id);
   const [chosen, choose] = useState(null);
   const correct = useCorrection(trip.id, chosen?.id);
@@ -57,6 +59,15 @@ const TripRecord = ({ trip }) => {
           />
         )}
       />
+      {Math.abs(clockAheadMs) > CLOCKS_AGREE_MS && (
+        <Inset>
+          <Note>
+            {t(clockAheadMs > 0 ? 'director.clockAhead' : 'director.clockBehind', {
+              by: format.duration(Math.abs(clockAheadMs)),
+            })}
+          </Note>
+        </Inset>
+      )}
       {chosen && (
         <MarkDialog
           student={chosen}

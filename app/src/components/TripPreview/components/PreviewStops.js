@@ -16,10 +16,13 @@ const STATUSES = ['absent', 'not_boarded', 'expected'];
 const PreviewStops = ({ route }) => {
   const t = useT();
   const { trips } = useCore();
-  const marks = usePreviewMarks()[route.id];
+  const { [route.id]: marks, ...otherRoutes } = usePreviewMarks();
   const [chosen, choose] = useState(null);
   const mark = useAction((status) => trips.markBeforeStart(route.id, chosen.id, status));
   const statusOf = ({ id, absent }) => (absent ? 'absent' : (marks?.[id] ?? 'expected'));
+  // A child who missed the pickup may have come by car, so the driver is only reminded to look.
+  const isDoubtful = (student) =>
+    statusOf(student) === 'expected' && Object.values(otherRoutes).some((off) => off[student.id]);
 
   return (
     <>
@@ -33,6 +36,7 @@ const PreviewStops = ({ route }) => {
             key={student.id}
             student={student}
             status={statusOf(student)}
+            detail={isDoubtful(student) ? t('routes.missedOther') : undefined}
             onOpen={() => choose(student)}
           />
         )}
