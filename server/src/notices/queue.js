@@ -91,18 +91,20 @@ export const noticeCtes = (source) => `
       )) recipient
     where work.item ? 'kind' and recipient = coalesce(notice.guardian_id, recipient)
   ),
-  left_stops as (
-    select trip_key, (item ->> 'left_stop_id')::uuid as stop_id
-    from ${source} where item ? 'left_stop_id'
+  passed_approaches as (
+    select unnest(array(
+      select key from notices
+      where trip_key = work.trip_key and stop_id = (item ->> 'left_stop_id')::uuid
+        -- With a plain "=", the planner would read every trip's pending notices.
+        and kind = 'approaching' and state is not distinct from 'pending'
+    ))
+    from ${source} work where item ? 'left_stop_id'
   ),
   expired_approaches as (
     update notices set state = 'expired'
-    where exists (select from left_stops) and key = any(array(
+    where exists (table passed_approaches) and key = any(array(
       select key from notices
-      where trip_key = any(array(select trip_key from left_stops))
-        and (trip_key, stop_id) in (table left_stops)
-        -- With a plain "=", the planner would read every trip's pending notices.
-        and kind = 'approaching' and state is not distinct from 'pending'
+      where key = any(array(table passed_approaches)) and state is not distinct from 'pending'
       order by key for update
     ))
   )`;
