@@ -31,7 +31,7 @@ export default {
     checkAgain: 'Check again',
     notLoaded: 'Your routes could not be loaded. Check your connection.',
     offline: 'No connection, so these are your saved routes. You can still start a trip.',
-    missedOther: 'Off another trip today',
+    missedOther: 'Missed another trip today',
     gone: 'This route is no longer yours for today.',
     record: 'Record new route',
     needsRecording: 'Needs recording',
