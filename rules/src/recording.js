@@ -10,7 +10,7 @@ import { PATH_TOLERANCE_M, RECORDING_MIN_M, RECORDING_MIN_STOPS, STOP_MATCH_M } 
 const ROAD_WIDTH_M = 30;
 
 /** The fewest of `places` whose line stays within 5 m of them all. */
-export const simplifyPath = (places) => {
+const simplifyPath = (places) => {
   if (places.length === 0) return [];
   // A degree of longitude is longest nearest the equator, so this scale understates no distance.
   const widest = places.reduce((a, b) => (Math.abs(b.lat) < Math.abs(a.lat) ? b : a));

@@ -7,7 +7,7 @@ import { createFormat } from '../i18n/format.js';
 import { translate } from '../i18n/index.js';
 
 /** `ko` or `en`. */
-export const useLanguage = () => useSettings().language;
+const useLanguage = () => useSettings().language;
 
 /** `t(key, values)` in the chosen language. */
 export const useT = () => {

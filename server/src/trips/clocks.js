@@ -2,7 +2,7 @@
 // and the server have clocks of their own. This is where the three meet.
 
 /** How long a request may have been on its way. The phone gives up sooner. */
-export const TRANSIT_MS = 10_000;
+const TRANSIT_MS = 10_000;
 
 /** What the trip's phone takes the time to be. */
 export const phoneTime = (trip, now) => now + trip.clockAheadMs;
