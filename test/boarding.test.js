@@ -14,7 +14,7 @@ test('checks 6 and 7: one approach notice each, and everyone boards but the abse
   await phone.tap('Start Trip');
   await phone.sees('Next stop');
   await phone.button('김하린,').click({ delay: 800 });
-  await phone.tap('Not riding today');
+  await phone.tap('Not riding on this trip');
 
   const within400 = legs[1].findIndex(({ to }) => distanceM(to, stops[1]) <= 400);
   await phone.drive([...legs[0], ...legs[1].slice(0, within400 + 1), { haltMs: 20_000 }]);

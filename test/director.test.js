@@ -54,7 +54,7 @@ test('an earlier trip shows what a parent was told in three taps, and can be cor
   await office.tap(routes.pickup.name);
   await office.tap('Emma Park, Boarding notice · Sent');
   await office.sees(/Emma Park boarded/);
-  await office.tap('Not riding today');
+  await office.tap('Not riding on this trip');
   await until('a correction', async () =>
     (await latestTrip('/notifications')).some(({ kind }) => kind === 'correction')
   );

@@ -35,6 +35,9 @@ export default async ({ demo, openPhone, shot }) => {
   await director.back();
   await director.sees(t('director.seatsChecked'));
   await shot(director, 'director-trip-ended');
+  const [clockNote] = t('director.clockAhead', { by: '|' }).split('|');
+  await director.page.getByText(clockNote).scrollIntoViewIfNeeded();
+  await shot(director, 'director-trip-clock');
   await director.back();
   await director.tap(t('director.earlierTrips'));
   await shot(director, 'earlier-trips');
