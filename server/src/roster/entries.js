@@ -31,7 +31,7 @@ const chooseSheet = (sheets, wanted) => {
   return rosters[0];
 };
 
-const readEntry = (cells, fields) => {
+const readEntry = (cells, fields, headings) => {
   const under = (field) => cells.filter((text, i) => text && fields[i] === field).join(', ');
   const empty = Object.keys(HEADINGS).filter((field) => !under(field));
   if (empty.length > 0) {
@@ -40,6 +40,16 @@ const readEntry = (cells, fields) => {
   }
   if (cells.slice(fields.length).some(Boolean)) {
     return { problem: 'more cells than the header has. Put a cell that holds a comma in quotes.' };
+  }
+  // A guardian who is passed over is never texted, so no mobile number is left out in silence.
+  const unread = cells.flatMap((text, i) =>
+    fields[i] || !readPhones(text).phones ? [] : { text, heading: headings[i] }
+  );
+  const unheaded = unread.find(({ heading }) => !heading);
+  if (unheaded) {
+    return {
+      problem: `"${unheaded.text}" has no heading. Give its column one, unmerged, like "보호자 연락처 2".`,
+    };
   }
   const { data: student, error } = name.safeParse(under('student'));
   if (error) return { problem: `the student's name ${error.issues[0].message}.` };
@@ -54,28 +64,12 @@ const readEntry = (cells, fields) => {
   }
   const { phones, problem } = readPhones(under('phones'));
   if (problem) return { problem: `"${under('phones')}" ${problem}.` };
-  return { student, phones, route: under('route'), stop: under('stop') };
-};
-
-/** A guardian who is passed over is never texted, so no mobile number is left out in silence. */
-const findUnreadColumns = (rows, headings, fields) => {
-  const unread = new Set();
-  for (const { row, cells } of rows) {
-    for (const [i, text] of cells.entries()) {
-      if (fields[i] || !readPhones(text).phones) continue;
-      if (headings[i]) unread.add(headings[i]);
-      else if (i < fields.length)
-        throw new Error(
-          `Row ${row}: "${text}" has no heading. Give its column one, unmerged, like "보호자 연락처 2".`
-        );
-    }
-  }
-  return [...unread];
+  return { student, phones, route: under('route'), stop: under('stop'), unread };
 };
 
 /**
- * The roster among `sheets`: the `unread` columns that hold mobile numbers, and its `entries`, each
- * `{row, student, phones, route, stop}` or `{row, problem}`, numbered as a spreadsheet shows them.
+ * The rows of the roster among `sheets`, numbered as a spreadsheet shows them. Each is `{row, problem}`
+ * or `{row, student, phones, route, stop, unread}`, where `unread` are other columns' mobile numbers.
  */
 export const readEntries = (sheets, wanted) => {
   const { data, index, fields } = chooseSheet(sheets, wanted);
@@ -85,9 +79,9 @@ export const readEntries = (sheets, wanted) => {
     .filter(({ cells }) => cells.some((text, i) => text && fields[i]));
   if (rows.length === 0) throw new Error('There is no student under the header.');
   if (rows.length > MOST_ROWS) throw new Error(`The roster has over ${MOST_ROWS} rows. Split it.`);
+  const headings = data[index].map(textOf);
   // A roster laid out for printing repeats its header on each page.
-  const entries = rows
+  return rows
     .filter(({ cells }) => readHeader(cells).missing.length > 0)
-    .map(({ row, cells }) => ({ row, ...readEntry(cells, fields) }));
-  return { entries, unread: findUnreadColumns(rows, data[index].map(textOf), fields) };
+    .map(({ row, cells }) => ({ row, ...readEntry(cells, fields, headings) }));
 };

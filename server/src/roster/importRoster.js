@@ -12,7 +12,7 @@ import { transaction } from '../db/transaction.js';
  * report to print. It adds and moves, and never removes. A refusal names each row and its cause.
  */
 export const importRoster = async ({ pool, relay }, { academyId, path, sheet, dryRun }) => {
-  const { entries, unread } = readEntries(await readSheets(path), sheet);
+  const entries = readEntries(await readSheets(path), sheet);
   const plan = await transaction(pool, async (client) => {
     const { rowCount } = await lockAcademy(client, academyId);
     if (rowCount === 0) throw new Error('No academy has this id. See list-academies.');
@@ -26,5 +26,5 @@ export const importRoster = async ({ pool, relay }, { academyId, path, sheet, dr
   });
   const driverIds = plan.rides.map(({ driverId }) => driverId);
   if (!dryRun) announceRoutes(relay, academyId, driverIds);
-  return describeImport({ ...plan, unread }, dryRun);
+  return describeImport(plan, dryRun);
 };

@@ -29,6 +29,7 @@ export const planImport = (entries, { routes, students }) => {
     problems: [...placed, ...conflicts]
       .filter(({ problem }) => problem)
       .sort((a, b) => a.row - b.row),
+    unread: [...new Set(sound.flatMap(({ unread }) => unread.map(({ heading }) => heading)))],
     namesakes: byName.filter(({ length }) => length > 1),
     students: children.filter(({ stored }) => !stored[0]).map(({ id, name }) => ({ id, name })),
     guardianships: children.flatMap(newGuardianships),
