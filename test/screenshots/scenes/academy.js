@@ -10,6 +10,7 @@ export default async ({ demo, openPhone, shot }) => {
 
   await visit(t('academy.title'), 'academy-students');
   await visit('김하준', 'academy-student');
+  await visit(t('academy.student.markAbsent'), 'academy-student-absent');
   await visit(t('academy.student.edit'), 'academy-student-form');
   await visit(t('academy.student.addStop'), 'academy-student-stop');
   await phone.tap(t('common.cancel'));
