@@ -5,6 +5,12 @@ export const EXPECTED = { status: 'expected', source: 'auto', markedBy: null, at
 /** What serving a stop does to its students: `boarded` on a pickup, `alighted` on a drop-off. */
 export const servedStatus = (direction) => (direction === 'dropoff' ? 'alighted' : 'boarded');
 
+/** Whether a status says that the student got on or off at their stop. */
+export const isServed = (status) => status === 'boarded' || status === 'alighted';
+
+/** Whether a status says that the student is not riding. */
+export const isMissing = (status) => status === 'absent' || status === 'not_boarded';
+
 /** A student's record where nobody has marked them. `servedAt` is null until the stop is served. */
 export const automaticBoarding = (direction, servedAt) =>
   servedAt === null ? EXPECTED : { ...EXPECTED, status: servedStatus(direction), at: servedAt };

@@ -1,10 +1,9 @@
+import { isMissing } from '@majung/rules/boarding';
 import { dayIn } from '@majung/rules/day';
 
 import { ignore, untilDone } from '../promises.js';
 import { openShelf } from '../shelf.js';
 import { createStore } from '../store.js';
-
-const OFF_THE_BUS = ['absent', 'not_boarded'];
 
 /** Marks made on Trip Preview. They hold for one driver, route and day. */
 export const createPreviewMarks = ({ services, session }) => {
@@ -34,7 +33,7 @@ export const createPreviewMarks = ({ services, session }) => {
     async carryOver({ kind, routeId, startedAt, endedBy, progress }) {
       if (kind !== 'service' || owner(startedAt) !== owner()) return;
       const marks = Object.entries(progress.boardings)
-        .filter(([, { status, markedBy }]) => markedBy === 'driver' && OFF_THE_BUS.includes(status))
+        .filter(([, { status, markedBy }]) => markedBy === 'driver' && isMissing(status))
         .map(([id, { status }]) => [id, endedBy === 'refused' ? status : 'absent']);
       await put(routeId, Object.fromEntries(marks));
     },

@@ -7,8 +7,8 @@ import { guard } from '../auth/guard.js';
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const readJson = express.json({ limit: '256kb' });
 
-// No route's reader takes more.
-const MOST_BODY_BYTES = 3 * 1024 * 1024;
+/** No route's reader takes more. */
+export const MOST_BODY_BYTES = 3 * 1024 * 1024;
 
 // A reader that refuses a body still waits for the last of it.
 const refuseHugeBody = ({ headers }, _response, next) =>

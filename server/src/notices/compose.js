@@ -1,3 +1,4 @@
+import { isServed } from '@majung/rules/boarding';
 import { clockTimeIn } from '@majung/rules/day';
 
 import { formatDistance, formatMoment } from './format.js';
@@ -10,7 +11,7 @@ const sentencesOf = ({ kind, status, markedBy }) => {
   if (kind === 'approaching') return ['approaching'];
   if (status === 'expected') return ['unknown'];
   if (!markedBy) return ['automatic'];
-  return [status === 'boarded' || status === 'alighted' ? 'served' : 'missing', 'confirmed'];
+  return [isServed(status) ? 'served' : 'missing', 'confirmed'];
 };
 
 /**

@@ -1,5 +1,5 @@
+import { canUndo, isMissing, isServed } from '@majung/rules/boarding';
 import { clockTimeIn, dayIn } from '@majung/rules/day';
-import { canUndo } from '@majung/rules/progress';
 
 import { describeBuses } from './buses.js';
 import { STRINGS } from './strings.js';
@@ -28,23 +28,21 @@ const statusToShow = (ride, now) => {
     const stop = ride.track.stops.find(({ id }) => id === ride.stopId);
     return ride.isRunning && stop.status !== 'skipped' ? 'expected' : 'unconfirmed';
   }
-  const isMissing = ride.status === 'absent' || ride.status === 'not_boarded';
   const isOpen = !ride.toldAt && (ride.isHeld || canUndo(ride, phoneTime(ride, now)));
-  return isMissing && isOpen ? 'unconfirmed' : ride.status;
+  return isMissing(ride.status) && isOpen ? 'unconfirmed' : ride.status;
 };
 
 const describeRide = (ride, reader) => {
   const { t, children, now } = reader;
   const { direction, stops } = ride.plan;
   const status = statusToShow(ride, now);
-  const isServed = status === 'boarded' || status === 'alighted';
   return {
     ...LOOKS[status],
     name: children.find(({ id }) => id === ride.studentId).name,
     label: t.status[status === 'expected' ? direction : status],
     place: `${t.run[direction]} · ${stops.find(({ id }) => id === ride.stopId).name}`,
     basis:
-      isServed &&
+      isServed(status) &&
       t.basis[ride.markedBy ?? 'auto'](formatMoment(ride.toldAt ?? ride.at, now, reader)),
   };
 };

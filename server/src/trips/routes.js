@@ -7,6 +7,7 @@ import * as input from './inputs.js';
 import { markStudent } from './marks.js';
 import { startTrip } from './start.js';
 import { getTrip, listPoints } from './view.js';
+import { MOST_BODY_BYTES } from '../http/app.js';
 
 export const tripRoutes = [
   {
@@ -14,7 +15,7 @@ export const tripRoutes = [
     who: 'driver',
     checksSession: true,
     // A full batch is about 1.3 MB.
-    reader: express.json({ limit: '3mb' }),
+    reader: express.json({ limit: MOST_BODY_BYTES }),
     body: input.batch,
     handle: ({ uploads }, { user, params, body }) => uploads.take(user, params.id, body),
   },

@@ -1,3 +1,5 @@
+import { isServed } from '@majung/rules/boarding';
+
 import { useT } from '../../state/language.js';
 import BoardingTag from '../Shared/BoardingTag.js';
 import Button from '../Shared/Button.js';
@@ -11,8 +13,8 @@ import { BOARDING_LOOKS } from '../Shared/statusLooks.js';
 const MarkDialog = ({ student, status, statuses, action, onClose, children }) => {
   const t = useT();
   const choices = statuses.filter((choice) => choice !== status);
-  const wasServed = status === 'boarded' || status === 'alighted';
-  const effectOf = (choice) => (wasServed && choice !== 'expected' ? `corrects.${choice}` : choice);
+  const effectOf = (choice) =>
+    isServed(status) && choice !== 'expected' ? `corrects.${choice}` : choice;
   return (
     <Dialog
       title={student.name}

@@ -1,4 +1,5 @@
 import { STUDENT_MAX_GUARDIANS } from '@majung/rules/academyInputs';
+import { language } from '@majung/rules/inputs';
 import { useFieldArray } from 'react-hook-form';
 
 import { useT } from '../../../state/language.js';
@@ -14,7 +15,7 @@ export const NEW_GUARDIAN = { phone: '', email: undefined, language: undefined }
 const GuardianFields = ({ control }) => {
   const t = useT();
   const { fields, append, remove } = useFieldArray({ control, name: 'guardians' });
-  const languages = ['ko', 'en'].map((value) => ({
+  const languages = language.options.map((value) => ({
     value,
     label: t(`academy.guardian.languages.${value}`),
   }));
